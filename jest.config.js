@@ -1,0 +1,45 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
+const ESM_ONLY_PACKAGES = [
+  "is-network-error",
+  "p-queue",
+  "p-retry",
+  "p-timeout",
+  "pretty-bytes",
+  "react-error-boundary",
+  "uuid",
+];
+
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+
+function createAppProject(platform) {
+  const [packagePattern, ...otherPatterns] = transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/src"],
+    testMatch: ["**/__tests__/*.test.ts?(x)"],
+    resolver: "react-native-worklets/jest/resolver",
+    // The React Native build of axios uses a mocked XMLHttpRequest and never reaches the server.
+    moduleNameMapper: { ...moduleNameMapper, "^axios$": require.resolve("axios") },
+    transformIgnorePatterns: [
+      packagePattern.replace("(?!(", `(?!(${ESM_ONLY_PACKAGES.join("|")}|`),
+      ...otherPatterns,
+    ],
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+  };
+}
+
+const nodeProject = {
+  displayName: "node",
+  testEnvironment: "node",
+  roots: ["scripts", "server", "plugins", "dev"].map((directory) => `<rootDir>/${directory}`),
+  testMatch: ["**/__tests__/*.test.ts"],
+  moduleNameMapper,
+};
+
+module.exports = {
+  projects: [createAppProject("ios"), createAppProject("android"), nodeProject],
+  testTimeout: 120_000,
+  watchman: false,
+};
