@@ -3,7 +3,8 @@ import { z } from "zod";
 import { DEFINITE_ARTICLES, idSchema, VOLUME_CODES } from "@/src/data/contentSchemas";
 
 import { blockSchema } from "./blockSchemas";
-import { pictureSchema, textSchema, voiceSchema } from "./fieldSchemas";
+import { createUniqueArraySchema, pictureSchema, textSchema, voiceSchema } from "./fieldSchemas";
+import { questionSourceSchema } from "./questionSchemas";
 import { sceneSchema } from "./sceneSchemas";
 
 // `picture`, `scenes` and `blocks` are optional because only rendering reads them. An editor who
@@ -52,27 +53,6 @@ const videoSourceSchema = z.strictObject({
   scenes: z.array(sceneSchema).default([]),
 });
 
-const choiceQuestionSourceSchema = z.strictObject({
-  id: idSchema,
-  type: z.literal("choice"),
-  prompt: textSchema,
-  options: z.array(textSchema).min(2).max(4),
-  answer: textSchema,
-});
-
-const buildQuestionSourceSchema = z.strictObject({
-  id: idSchema,
-  type: z.literal("build"),
-  prompt: textSchema,
-  tiles: z.array(textSchema).min(2),
-  answer: textSchema,
-});
-
-const questionSourceSchema = z.discriminatedUnion("type", [
-  choiceQuestionSourceSchema,
-  buildQuestionSourceSchema,
-]);
-
 /** One "Ich kann …" box of a module's last page. Its questions are also the module's quiz. */
 const selfCheckSchema = z.strictObject({
   statement: textSchema,
@@ -82,9 +62,9 @@ const selfCheckSchema = z.strictObject({
 const pageSourceSchema = z.strictObject({
   number: z.int().positive(),
   title: textSchema,
-  words: z.array(idSchema).default([]),
-  videos: z.array(idSchema).default([]),
-  audioExercises: z.array(idSchema).default([]),
+  words: createUniqueArraySchema(idSchema).default([]),
+  videos: createUniqueArraySchema(idSchema).default([]),
+  audioExercises: createUniqueArraySchema(idSchema).default([]),
   blocks: z.array(blockSchema).default([]),
 });
 

@@ -1,0 +1,68 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+import sortBy from "lodash/sortBy";
+
+import { idSchema } from "@/src/data/contentSchemas";
+
+import { findDuplicateNumbers } from "./findDuplicates";
+import { readYamlFile, type YamlFile } from "./readYamlFile";
+import { collectProblems } from "./SourceError";
+import { listVisibleNames } from "./sourceFiles";
+import {
+  type ModuleSource,
+  moduleSourceSchema,
+  type VolumeSource,
+  volumeSourceSchema,
+} from "./sourceSchemas";
+
+const VOLUME_FILE_NAME = "volume.yaml";
+const MODULES_DIRECTORY_NAME = "modules";
+
+/** Holds the files that satisfy their schemas, so that the course's checks still cover them. */
+type LoadedVolume = {
+  volumeFile?: YamlFile<VolumeSource>;
+  moduleFiles: YamlFile<ModuleSource>[];
+  problems: string[];
+};
+
+export function isVolumeDirectory(directory: string): boolean {
+  return [VOLUME_FILE_NAME, MODULES_DIRECTORY_NAME].some((name) =>
+    existsSync(path.join(directory, name)),
+  );
+}
+
+async function loadModules(directory: string, problems: string[]): Promise<YamlFile<ModuleSource>[]> {
+  const fileNames = await collectProblems(listVisibleNames(directory), problems);
+  if (fileNames?.length === 0) problems.push(`${directory}: expected at least one module file`);
+
+  const moduleFiles: YamlFile<ModuleSource>[] = [];
+  for (const fileName of fileNames ?? []) {
+    const filePath = path.join(directory, fileName);
+    if (path.extname(fileName) !== ".yaml") {
+      problems.push(`${filePath}: expected the file extension .yaml`);
+      continue;
+    }
+    const file = await collectProblems(readYamlFile(filePath, moduleSourceSchema), problems);
+    if (file) moduleFiles.push({ ...file, data: { ...file.data, filePath } });
+  }
+  return moduleFiles;
+}
+
+export async function loadVolume(directory: string): Promise<LoadedVolume> {
+  const id = path.basename(directory);
+  const idIssues = idSchema.safeParse(id).error?.issues ?? [];
+  const problems = idIssues.map(({ message }) => `${directory}: directory name: ${message}`);
+
+  const filePath = path.join(directory, VOLUME_FILE_NAME);
+  const file = await collectProblems(readYamlFile(filePath, volumeSourceSchema), problems);
+  const moduleFiles = await loadModules(path.join(directory, MODULES_DIRECTORY_NAME), problems);
+  problems.push(...findDuplicateNumbers(moduleFiles));
+
+  const modules = sortBy(
+    moduleFiles.map(({ data }) => data),
+    "number",
+  );
+  const volumeFile = file && { ...file, data: { ...file.data, id, directory, modules } };
+  return { volumeFile, moduleFiles, problems };
+}
