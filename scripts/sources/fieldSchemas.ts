@@ -24,15 +24,6 @@ export const pictureSchema = textSchema.regex(
   "expected noto:<name> or own:<name>",
 );
 
-export function createUniqueArraySchema(itemSchema: z.ZodString): z.ZodArray<z.ZodString> {
-  return z.array(itemSchema).superRefine((items, context) => {
-    items.forEach((item, index) => {
-      if (items.indexOf(item) === index) return;
-      context.addIssue({ code: "custom", path: [index], input: item, message: "duplicate entry" });
-    });
-  });
-}
-
 export const voiceSchema = z.enum([
   "narrator",
   "girl",

@@ -16,6 +16,7 @@ import {
   type Speaker,
   type VolumeSource,
 } from "./sourceSchemas";
+import { validateQuestions } from "./validateQuestions";
 import { findUnknownIds, validateReferences } from "./validateReferences";
 import { listSpeakerReferences, validateSpeakers } from "./validateSpeakers";
 
@@ -33,21 +34,54 @@ async function selectVolumeIds(sourceDirectory: string, volumeIds?: string[]): P
   return uniq(volumeIds ?? availableIds);
 }
 
+function findModuleProblems(module: ModuleSource): string[] {
+  return formatIssues(module, [...validateReferences(module), ...validateQuestions(module)]);
+}
+
 function findSpeakerProblems(
   castFile: YamlFile<Speaker[]>,
-  volumeFiles: YamlFile<VolumeSource>[],
-  moduleFiles: YamlFile<ModuleSource>[],
+  volumes: VolumeSource[],
+  modules: ModuleSource[],
 ): string[] {
-  const volumeProblems = volumeFiles.flatMap((file) => {
-    const references = listSpeakerReferences(file.data.introductions, ["introductions"]);
-    return formatIssues(file, findUnknownIds(references, castFile.data));
+  const volumeProblems = volumes.flatMap((volume) => {
+    const references = listSpeakerReferences(volume.introductions, ["introductions"]);
+    return formatIssues(volume, findUnknownIds(references, castFile.data));
   });
-  const moduleProblems = moduleFiles.flatMap((file) => [
-    ...findDuplicateSpeakers(castFile, file),
-    ...formatIssues(file, validateSpeakers(file.data, castFile.data)),
+  const moduleProblems = modules.flatMap((module) => [
+    ...findDuplicateSpeakers(castFile, module),
+    ...formatIssues(module, validateSpeakers(module, castFile.data)),
   ]);
   // Every module reports a duplicate within the cast.
   return uniq([...volumeProblems, ...moduleProblems]);
+}
+
+/** Returns the problems of all files, and a course of the files that satisfy their schemas. */
+export async function inspectCourse(
+  sourceDirectory: string,
+  volumeIds?: string[],
+): Promise<{ course: CourseSource; problems: string[] }> {
+  const selectedIds = await selectVolumeIds(sourceDirectory, volumeIds);
+  const loadedVolumes = await Promise.all(
+    selectedIds.map((id) => loadVolume(path.join(sourceDirectory, id))),
+  );
+  const volumes = loadedVolumes.flatMap((loaded) => loaded.volume ?? []);
+  const modules = loadedVolumes.flatMap((loaded) => loaded.modules);
+  const problems = [
+    ...loadedVolumes.flatMap((loaded) => loaded.problems),
+    ...modules.flatMap(findModuleProblems),
+    ...findDuplicateCodes(volumes),
+    ...findDuplicateRecords(modules),
+  ];
+
+  const castPath = path.join(sourceDirectory, "cast.yaml");
+  const castFile = await collectProblems(readYamlFile(castPath, castSchema), problems);
+  if (castFile) problems.push(...findSpeakerProblems(castFile, volumes, modules));
+
+  const cast = castFile?.data ?? [];
+  return {
+    course: { directory: sourceDirectory, cast, volumes: sortBy(volumes, "code") },
+    problems,
+  };
 }
 
 /**
@@ -58,24 +92,7 @@ export async function loadCourse(
   sourceDirectory: string,
   volumeIds?: string[],
 ): Promise<CourseSource> {
-  const selectedIds = await selectVolumeIds(sourceDirectory, volumeIds);
-  const loadedVolumes = await Promise.all(
-    selectedIds.map((id) => loadVolume(path.join(sourceDirectory, id))),
-  );
-  const volumeFiles = loadedVolumes.flatMap((volume) => volume.volumeFile ?? []);
-  const moduleFiles = loadedVolumes.flatMap((volume) => volume.moduleFiles);
-  const problems = [
-    ...loadedVolumes.flatMap((volume) => volume.problems),
-    ...moduleFiles.flatMap((file) => formatIssues(file, validateReferences(file.data))),
-    ...findDuplicateCodes(volumeFiles),
-    ...findDuplicateRecords(moduleFiles),
-  ];
-
-  const castPath = path.join(sourceDirectory, "cast.yaml");
-  const castFile = await collectProblems(readYamlFile(castPath, castSchema), problems);
-  if (!castFile) throw new SourceError(problems);
-  assertNoProblems([...problems, ...findSpeakerProblems(castFile, volumeFiles, moduleFiles)]);
-
-  const volumes = volumeFiles.map(({ data }) => data);
-  return { directory: sourceDirectory, cast: castFile.data, volumes: sortBy(volumes, "code") };
+  const { course, problems } = await inspectCourse(sourceDirectory, volumeIds);
+  assertNoProblems(problems);
+  return course;
 }

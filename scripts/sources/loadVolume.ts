@@ -6,7 +6,7 @@ import sortBy from "lodash/sortBy";
 import { idSchema } from "@/src/data/contentSchemas";
 
 import { findDuplicateNumbers } from "./findDuplicates";
-import { readYamlFile, type YamlFile } from "./readYamlFile";
+import { readYamlFile } from "./readYamlFile";
 import { collectProblems } from "./SourceError";
 import { listVisibleNames } from "./sourceFiles";
 import {
@@ -21,8 +21,8 @@ const MODULES_DIRECTORY_NAME = "modules";
 
 /** Holds the files that satisfy their schemas, so that the course's checks still cover them. */
 type LoadedVolume = {
-  volumeFile?: YamlFile<VolumeSource>;
-  moduleFiles: YamlFile<ModuleSource>[];
+  volume?: VolumeSource;
+  modules: ModuleSource[];
   problems: string[];
 };
 
@@ -32,11 +32,11 @@ export function isVolumeDirectory(directory: string): boolean {
   );
 }
 
-async function loadModules(directory: string, problems: string[]): Promise<YamlFile<ModuleSource>[]> {
+async function loadModules(directory: string, problems: string[]): Promise<ModuleSource[]> {
   const fileNames = await collectProblems(listVisibleNames(directory), problems);
   if (fileNames?.length === 0) problems.push(`${directory}: expected at least one module file`);
 
-  const moduleFiles: YamlFile<ModuleSource>[] = [];
+  const modules: ModuleSource[] = [];
   for (const fileName of fileNames ?? []) {
     const filePath = path.join(directory, fileName);
     if (path.extname(fileName) !== ".yaml") {
@@ -44,9 +44,9 @@ async function loadModules(directory: string, problems: string[]): Promise<YamlF
       continue;
     }
     const file = await collectProblems(readYamlFile(filePath, moduleSourceSchema), problems);
-    if (file) moduleFiles.push({ ...file, data: { ...file.data, filePath } });
+    if (file) modules.push({ ...file.data, formatLocation: file.formatLocation, filePath });
   }
-  return moduleFiles;
+  return sortBy(modules, "number");
 }
 
 export async function loadVolume(directory: string): Promise<LoadedVolume> {
@@ -56,13 +56,15 @@ export async function loadVolume(directory: string): Promise<LoadedVolume> {
 
   const filePath = path.join(directory, VOLUME_FILE_NAME);
   const file = await collectProblems(readYamlFile(filePath, volumeSourceSchema), problems);
-  const moduleFiles = await loadModules(path.join(directory, MODULES_DIRECTORY_NAME), problems);
-  problems.push(...findDuplicateNumbers(moduleFiles));
+  const modules = await loadModules(path.join(directory, MODULES_DIRECTORY_NAME), problems);
+  problems.push(...findDuplicateNumbers(modules));
 
-  const modules = sortBy(
-    moduleFiles.map(({ data }) => data),
-    "number",
-  );
-  const volumeFile = file && { ...file, data: { ...file.data, id, directory, modules } };
-  return { volumeFile, moduleFiles, problems };
+  const volume = file && {
+    ...file.data,
+    formatLocation: file.formatLocation,
+    id,
+    directory,
+    modules,
+  };
+  return { volume, modules, problems };
 }

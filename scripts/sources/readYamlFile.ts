@@ -1,4 +1,4 @@
-import { type Document, isNode, isScalar, LineCounter, parseDocument } from "yaml";
+import { type Document, isNode, isScalar, LineCounter, parseDocument, visit } from "yaml";
 import { z } from "zod";
 
 import { assertNoProblems, SourceError } from "./SourceError";
@@ -7,11 +7,12 @@ import { readTextFile } from "./sourceFiles";
 export type FieldPath = PropertyKey[];
 export type FieldIssue = { path: FieldPath; message: string };
 
-export type YamlFile<Data> = {
-  data: Data;
+export type FieldLocator = {
   /** Returns "<file>:<line>: <field>". */
   formatLocation: (path: FieldPath) => string;
 };
+
+export type YamlFile<Data> = FieldLocator & { data: Data };
 
 /** A missing field has no node, so it takes the offset of its closest ancestor. */
 function findOffset(document: Document, path: FieldPath): number {
@@ -20,13 +21,28 @@ function findOffset(document: Document, path: FieldPath): number {
   return path.length === 0 ? 0 : findOffset(document, path.slice(0, -1));
 }
 
-/** YAML types `12`, `7.30` and `null`. Where `schema` expects a string, this restores the text. */
+/** Includes warnings, because an unknown tag drops the first word of a text such as `!Hallo du`. */
+function findSyntaxErrors(document: Document): { offset: number; message: string }[] {
+  const syntaxErrors = [...document.errors, ...document.warnings].map(({ pos, message }) => ({
+    offset: pos[0],
+    message,
+  }));
+  visit(document, {
+    Alias: (_, alias) => {
+      if (alias.resolve(document)) return;
+      const message = `unknown alias *${alias.source}; a text that starts with * needs quotes`;
+      syntaxErrors.push({ offset: alias.range?.[0] ?? 0, message });
+    },
+  });
+  return syntaxErrors;
+}
+
+/** YAML types `12`, `7.30` and `true`. Where `schema` expects a string, this restores the text. */
 function restoreTextScalars(document: Document, schema: z.ZodType): void {
   for (const issue of schema.safeParse(document.toJS()).error?.issues ?? []) {
     const node = document.getIn(issue.path, true);
-    if (issue.code === "invalid_type" && issue.expected === "string" && isScalar(node)) {
-      node.value = node.source;
-    }
+    const isTextExpected = issue.code === "invalid_type" && issue.expected === "string";
+    if (isTextExpected && isScalar(node) && node.value !== null) node.value = node.source;
   }
 }
 
@@ -36,13 +52,14 @@ function convertSchemaIssue(issue: z.core.$ZodIssue): FieldIssue[] {
     return issue.keys.map((key) => ({ path: [...path, key], message: "unknown field" }));
   }
   if (input === undefined) return [{ path, message: "required field is missing" }];
-  return [{ path, message: typeof input === "string" ? `${message} (value: "${input}")` : message }];
+  // `plural: null` may mean no plural, and `lemma: null` the German zero.
+  if (input === null) return [{ path, message: 'has no value; the word "null" needs quotes' }];
+  return [
+    { path, message: typeof input === "string" ? `${message} (value: "${input}")` : message },
+  ];
 }
 
-export function formatIssues(
-  { formatLocation }: Pick<YamlFile<unknown>, "formatLocation">,
-  issues: FieldIssue[],
-): string[] {
+export function formatIssues({ formatLocation }: FieldLocator, issues: FieldIssue[]): string[] {
   return issues.map(({ path, message }) => `${formatLocation(path)}: ${message}`);
 }
 
@@ -52,13 +69,18 @@ export async function readYamlFile<Data>(
   schema: z.ZodType<Data>,
 ): Promise<YamlFile<Data>> {
   const lineCounter = new LineCounter();
-  const document = parseDocument(await readTextFile(filePath), { lineCounter, prettyErrors: false });
+  const document = parseDocument(await readTextFile(filePath), {
+    lineCounter,
+    prettyErrors: false,
+  });
   const formatLine = (offset: number): string => `${filePath}:${lineCounter.linePos(offset).line}`;
   const formatLocation = (path: FieldPath): string =>
     `${formatLine(findOffset(document, path))}: ${z.core.toDotPath(path) || "document"}`;
 
   assertNoProblems(
-    document.errors.map(({ pos, message }) => `${formatLine(pos[0])}: invalid YAML: ${message}`),
+    findSyntaxErrors(document).map(
+      ({ offset, message }) => `${formatLine(offset)}: invalid YAML: ${message}`,
+    ),
   );
   restoreTextScalars(document, schema);
   const result = schema.safeParse(document.toJS(), { reportInput: true });

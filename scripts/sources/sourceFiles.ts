@@ -1,6 +1,7 @@
 import { isUtf8 } from "node:buffer";
 import { readdir, readFile } from "node:fs/promises";
 
+import { normalizeText } from "./fieldSchemas";
 import { SourceError } from "./SourceError";
 
 function createReadError(sourcePath: string, { code }: NodeJS.ErrnoException): SourceError {
@@ -27,4 +28,10 @@ export async function readTextFile(filePath: string): Promise<string> {
   const bytes = await readSourceFile(filePath);
   if (!isUtf8(bytes)) throw new SourceError([`${filePath}: invalid encoding; save it as UTF-8`]);
   return new TextDecoder().decode(bytes);
+}
+
+/** Returns the normalized, non-empty lines of `filePath`. */
+export async function readTextLines(filePath: string): Promise<string[]> {
+  const text = await readTextFile(filePath);
+  return text.split("\n").map(normalizeText).filter(Boolean);
 }

@@ -3,8 +3,8 @@ import { z } from "zod";
 import { DEFINITE_ARTICLES, idSchema, VOLUME_CODES } from "@/src/data/contentSchemas";
 
 import { blockSchema } from "./blockSchemas";
-import { createUniqueArraySchema, pictureSchema, textSchema, voiceSchema } from "./fieldSchemas";
-import { questionSourceSchema } from "./questionSchemas";
+import { pictureSchema, textSchema, voiceSchema } from "./fieldSchemas";
+import type { FieldLocator } from "./readYamlFile";
 import { sceneSchema } from "./sceneSchemas";
 
 // `picture`, `scenes` and `blocks` are optional because only rendering reads them. An editor who
@@ -53,6 +53,27 @@ const videoSourceSchema = z.strictObject({
   scenes: z.array(sceneSchema).default([]),
 });
 
+const choiceQuestionSourceSchema = z.strictObject({
+  id: idSchema,
+  type: z.literal("choice"),
+  prompt: textSchema,
+  options: z.array(textSchema).min(2).max(4),
+  answer: textSchema,
+});
+
+const buildQuestionSourceSchema = z.strictObject({
+  id: idSchema,
+  type: z.literal("build"),
+  prompt: textSchema,
+  tiles: z.array(textSchema).min(2),
+  answer: textSchema,
+});
+
+const questionSourceSchema = z.discriminatedUnion("type", [
+  choiceQuestionSourceSchema,
+  buildQuestionSourceSchema,
+]);
+
 /** One "Ich kann …" box of a module's last page. Its questions are also the module's quiz. */
 const selfCheckSchema = z.strictObject({
   statement: textSchema,
@@ -62,9 +83,9 @@ const selfCheckSchema = z.strictObject({
 const pageSourceSchema = z.strictObject({
   number: z.int().positive(),
   title: textSchema,
-  words: createUniqueArraySchema(idSchema).default([]),
-  videos: createUniqueArraySchema(idSchema).default([]),
-  audioExercises: createUniqueArraySchema(idSchema).default([]),
+  words: z.array(idSchema).default([]),
+  videos: z.array(idSchema).default([]),
+  audioExercises: z.array(idSchema).default([]),
   blocks: z.array(blockSchema).default([]),
 });
 
@@ -91,13 +112,14 @@ export type SelfCheck = z.infer<typeof selfCheckSchema>;
 export type PageSource = z.infer<typeof pageSourceSchema>;
 
 /** `filePath` is `<volume directory>/modules/<name>.yaml`. */
-export type ModuleSource = z.infer<typeof moduleSourceSchema> & { filePath: string };
+export type ModuleSource = z.infer<typeof moduleSourceSchema> & FieldLocator & { filePath: string };
 
 /** `id` is the name of `directory`. `modules` are sorted by number. */
-export type VolumeSource = z.infer<typeof volumeSourceSchema> & {
-  id: string;
-  directory: string;
-  modules: ModuleSource[];
-};
+export type VolumeSource = z.infer<typeof volumeSourceSchema> &
+  FieldLocator & {
+    id: string;
+    directory: string;
+    modules: ModuleSource[];
+  };
 
 export type CourseSource = { directory: string; cast: Speaker[]; volumes: VolumeSource[] };

@@ -12,6 +12,14 @@ export function findUnknownIds(references: Reference[], records: { id: string }[
     .map(({ id, path }) => ({ path, message: `unknown id "${id}"` }));
 }
 
+export function findRepeatedEntries(entries: string[], path: FieldPath): FieldIssue[] {
+  return entries.flatMap((entry, index) =>
+    entries.indexOf(entry) < index
+      ? { path: [...path, index], message: `duplicate "${entry}"` }
+      : [],
+  );
+}
+
 function validatePageReferences(
   module: ModuleSource,
   kind: (typeof PAGE_RECORD_KINDS)[number],
@@ -23,7 +31,10 @@ function validatePageReferences(
   const unreferencedIssues = module[kind].flatMap(({ id }, index) =>
     referencedIds.has(id) ? [] : { path: [kind, index, "id"], message: `"${id}" is on no page` },
   );
-  return [...findUnknownIds(references, module[kind]), ...unreferencedIssues];
+  const repeatedIssues = module.pages.flatMap((page, index) =>
+    findRepeatedEntries(page[kind], ["pages", index, kind]),
+  );
+  return [...findUnknownIds(references, module[kind]), ...repeatedIssues, ...unreferencedIssues];
 }
 
 function validateBlockReferences(module: ModuleSource): FieldIssue[] {

@@ -1,0 +1,144 @@
+import { inspectCourse, loadCourse } from "@/scripts/sources/loadCourse";
+
+import {
+  createCourseSources,
+  MODULE_PATH,
+  MODULE_YAML,
+  removeDirectoryPrefix,
+  replaceInFile,
+  writeFixtureFile,
+} from "./courseFixture";
+
+let directory: string;
+
+beforeEach(() => {
+  directory = createCourseSources();
+});
+
+async function listProblems() {
+  const { problems } = await inspectCourse(directory);
+  return problems.map((problem) => removeDirectoryPrefix(problem, directory));
+}
+
+async function loadFirstModule() {
+  const course = await loadCourse(directory);
+  return course.volumes[0].modules[0];
+}
+
+test.each([
+  ["a byte order mark", `\uFEFF${MODULE_YAML}`],
+  ["CRLF", MODULE_YAML.replaceAll("\n", "\r\n")],
+  ["decomposed umlauts", MODULE_YAML.normalize("NFD")],
+  ["a capitalized article", MODULE_YAML.replace("article: die", "article: Die")],
+  ["stray spaces", MODULE_YAML.replace("In der Schule", '" In  der\u00A0Schule "  ')],
+])("loads a file with %s like a clean one", async (_, text) => {
+  const expected = JSON.stringify(await loadFirstModule());
+
+  writeFixtureFile(directory, MODULE_PATH, text);
+
+  expect(JSON.stringify(await loadFirstModule())).toBe(expected);
+});
+
+test.each(["12", "7.30", "0171", "no", "True"])("keeps the unquoted text %s", async (text) => {
+  replaceInFile(directory, MODULE_PATH, "die], answer: die", `${text}], answer: ${text}`);
+
+  const module = await loadFirstModule();
+
+  expect(module.selfChecks[0].questions[0]).toMatchObject({ options: ["der", text], answer: text });
+});
+
+test.each([
+  ["plural: Türen", "lemma: Tor", "8: invalid YAML: Map keys must be unique"],
+  ["Türen", "*Türen", "8: invalid YAML: unknown alias *Türen"],
+  ["Türen", "!Viele Türen", "8: invalid YAML: Unresolved tag: !Viele"],
+  ["plural:", "plurl:", "8: words[0].plurl: unknown field"],
+  ["    lemma: Tür\n", "", "5: words[0].lemma: required field is missing"],
+  ["Türen", "null", '8: words[0].plural: has no value; the word "null" needs quotes'],
+  ["[tuer]", "[tuer, tor]", '14: pages[0].words[1]: unknown id "tor"'],
+  ["[tuer]", "[tuer, tuer]", '14: pages[0].words[1]: duplicate "tuer"'],
+  ["[tuer]", "[]", '5: words[0].id: "tuer" is on no page'],
+  ["[artikel]", "[]", '31: videos[0].id: "artikel" is on no page'],
+  ["[pause]", "[]", '24: audioExercises[0].id: "pause" is on no page'],
+  ["Exercise: gruss", "Exercise: x", '20: pages[0].blocks[0].audioExercise: unknown id "x"'],
+  ["emre", "tom", '29: audioExercises[1].lines[1].speaker: unknown id "tom"'],
+  ["emre", "lea", '29: audioExercises[1].lines[1].speaker: "lea" and "mia" have the same voice'],
+  ["answer: die", "answer: das", '35: selfChecks[0].questions[0].answer: "das" is not among'],
+  ["[der, die]", "[die, die]", '35: selfChecks[0].questions[0].options[1]: duplicate "die"'],
+  ["[hier.,", "[hier,", "36: selfChecks[0].questions[1].tiles: the tiles cannot form the answer"],
+  ["spiel_st_", "spiel_st", "21: pages[0].blocks[0].items[0]: expected balanced, unnested marks"],
+])("reports replacing %j by %j as line %s", async (search, replacement, expected) => {
+  replaceInFile(directory, MODULE_PATH, search, replacement);
+
+  expect(await listProblems()).toEqual([expect.stringContaining(`${MODULE_PATH}:${expected}`)]);
+});
+
+test.each([
+  ["hund", "tuer", 'id "tuer" in words (first at a1-1/modules/01.yaml:5: words[0].id)'],
+  ["Hund", "Tür", 'lemma "Tür" (first at a1-1/modules/01.yaml:7: words[0].lemma)'],
+  ["noto:dog", "noto:door", 'picture "noto:door" (first at a1-1/modules/01.yaml:9'],
+  ["tiere", "schule", 'module id "schule" (first at a1-1/modules/01.yaml:1: id)'],
+])("reports replacing %j by another volume's %j", async (search, replacement, expected) => {
+  replaceInFile(directory, "a1-2/modules/01.yaml", search, replacement);
+
+  expect(await listProblems()).toEqual([expect.stringContaining(`duplicate ${expected}`)]);
+});
+
+test("reports duplicate module and page numbers within a volume", async () => {
+  const text = "id: sport\nnumber: 1\ntitle: Sport\npages: [{ number: 3, title: Tor }]";
+  writeFixtureFile(directory, "a1-1/modules/02.yaml", text);
+
+  expect(await listProblems()).toEqual([
+    expect.stringContaining("02.yaml:2: number: duplicate module number 1"),
+    expect.stringContaining("02.yaml:4: pages[0].number: duplicate page number 3"),
+  ]);
+});
+
+test("reports a duplicate volume code", async () => {
+  replaceInFile(directory, "a1-2/volume.yaml", "A1.2", "A1.1");
+
+  expect(await listProblems()).toEqual([
+    'a1-2/volume.yaml:1: code: duplicate volume code "A1.1" (first at a1-1/volume.yaml:1: code)',
+  ]);
+});
+
+test("accepts a module's guest as a speaker", async () => {
+  const guests = 'guests: [{ id: tom, name: Tom, voice: man, picture: "noto:man" }]';
+  writeFixtureFile(directory, MODULE_PATH, MODULE_YAML.replace("emre", "tom") + guests);
+
+  expect(await listProblems()).toEqual([]);
+});
+
+test.each(["latin1", "utf16le"] as const)("reports a file in %s", async (encoding) => {
+  writeFixtureFile(directory, MODULE_PATH, Buffer.from(MODULE_YAML, encoding));
+
+  expect(await listProblems()).toEqual([`${MODULE_PATH}: invalid encoding; save it as UTF-8`]);
+});
+
+test("reports a module file with the extension .yml", async () => {
+  writeFixtureFile(directory, "a1-1/modules/02.yml", "id: sport");
+
+  expect(await listProblems()).toEqual(["a1-1/modules/02.yml: expected the file extension .yaml"]);
+});
+
+test("rejects with the problems of all files at once", async () => {
+  replaceInFile(directory, MODULE_PATH, "plural:", "plurl:");
+  replaceInFile(directory, "a1-2/modules/01.yaml", "[hund]", "[hund, katze]");
+
+  await expect(loadCourse(directory)).rejects.toMatchObject({
+    problems: [expect.stringContaining("unknown field"), expect.stringContaining('"katze"')],
+  });
+});
+
+test("ignores the problems of a volume outside volumeIds", async () => {
+  writeFixtureFile(directory, MODULE_PATH, "[");
+
+  const course = await loadCourse(directory, ["a1-2"]);
+
+  expect(course.volumes.map(({ id }) => id)).toEqual(["a1-2"]);
+});
+
+test("rejects an unknown id in volumeIds", async () => {
+  await expect(loadCourse(directory, ["b1"])).rejects.toThrow(
+    'unknown volume "b1"; expected a1-1, a1-2',
+  );
+});
