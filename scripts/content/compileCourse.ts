@@ -1,0 +1,35 @@
+import { inspectCourse } from "@/scripts/sources/loadCourse";
+import { assertNoProblems, collectProblems } from "@/scripts/sources/SourceError";
+import { MAX_VOLUME_JSON_BYTES } from "@/src/data/contentSchemas";
+
+import { type CompiledVolume, compileVolume, type VolumeInput } from "./compileVolume";
+import { selectFingerprints } from "./fingerprints";
+import { readBook } from "./readBook";
+import { readVolumeMedia } from "./readVolumeMedia";
+
+function findSizeProblems({ source, content }: CompiledVolume): string[] {
+  const sizeBytes = Buffer.byteLength(JSON.stringify(content));
+  if (sizeBytes <= MAX_VOLUME_JSON_BYTES) return [];
+  return [
+    `${source.directory}: the volume's JSON has ${sizeBytes} bytes; a phone stores at most ${MAX_VOLUME_JSON_BYTES}`,
+  ];
+}
+
+/** Returns the published form of each volume, or throws a `SourceError`. Writes nothing. */
+export async function compileCourse(sourceDirectory: string): Promise<CompiledVolume[]> {
+  const { course, problems } = await inspectCourse(sourceDirectory);
+  const inputs: VolumeInput[] = [];
+  for (const source of course.volumes) {
+    const pageTexts = await collectProblems(readBook(source), problems);
+    const media = await collectProblems(readVolumeMedia(source), problems);
+    if (pageTexts && media) inputs.push({ source, media, pageTexts });
+  }
+  assertNoProblems(problems);
+
+  const remainingFingerprints = selectFingerprints(inputs.flatMap((input) => input.pageTexts));
+  const volumes = inputs.map((input) =>
+    compileVolume(input, remainingFingerprints.splice(0, input.pageTexts.length), course.cast),
+  );
+  assertNoProblems(volumes.flatMap(findSizeProblems));
+  return volumes;
+}

@@ -1,0 +1,22 @@
+import { parseArgs } from "node:util";
+
+import { runCommand } from "@/scripts/sources/runCommand";
+
+import { buildContent } from "./buildContent";
+import { formatTotals } from "./formatTotals";
+
+runCommand(async () => {
+  const { values } = parseArgs({
+    options: {
+      source: { type: "string", default: "content" },
+      output: { type: "string", default: "dist/content" },
+    },
+  });
+  const result = await buildContent({
+    sourceDirectory: values.source,
+    outputDirectory: values.output,
+  });
+  for (const warning of result.warnings) console.warn(`Warning: ${warning}`);
+  console.log(formatTotals(result));
+  console.log(`Content version ${result.manifest.version} is in ${values.output}`);
+});

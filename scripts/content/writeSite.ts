@@ -1,0 +1,77 @@
+import { existsSync } from "node:fs";
+import { mkdir, readFile, rm } from "node:fs/promises";
+import path from "node:path";
+
+import difference from "lodash/difference";
+import union from "lodash/union";
+import writeFileAtomic from "write-file-atomic";
+
+import { assertNoProblems } from "@/scripts/sources/SourceError";
+import { readTextLines } from "@/scripts/sources/sourceFiles";
+import type { ContentManifest } from "@/src/data/contentSchemas";
+
+import type { CompiledVolume } from "./compileVolume";
+import { mapConcurrently } from "./mapConcurrently";
+
+const MANIFEST_PATH = "manifest.json";
+/** Lists the files that the build may replace or delete. The server serves no dotfile. */
+const BUILD_RECORD_PATH = ".build-files";
+const RECORDED_PATH_PATTERN = /^([a-z0-9-]+\/)*[a-z0-9][a-z0-9.-]*$/;
+
+function getVolumePath(volume: CompiledVolume): string {
+  return `volumes/${volume.source.id}/content.json`;
+}
+
+async function readBuildRecord(outputDirectory: string): Promise<string[]> {
+  const recordPath = path.join(outputDirectory, BUILD_RECORD_PATH);
+  const paths = existsSync(recordPath) ? await readTextLines(recordPath) : [];
+  const invalidPaths = paths.filter((entry) => !RECORDED_PATH_PATTERN.test(entry));
+  assertNoProblems(invalidPaths.map((entry) => `${recordPath}: invalid path "${entry}"`));
+  return paths;
+}
+
+function assertPathsUnused(outputDirectory: string, relativePaths: string[]): void {
+  assertNoProblems(
+    relativePaths
+      .map((relativePath) => path.join(outputDirectory, relativePath))
+      .filter((filePath) => existsSync(filePath))
+      .map((filePath) => `${filePath}: the build did not write this file and does not replace it`),
+  );
+}
+
+/** An unchanged file keeps its modification time, and so its ETag. */
+async function writeIfChanged(filePath: string, bytes: Buffer): Promise<void> {
+  if (existsSync(filePath) && bytes.equals(await readFile(filePath))) return;
+  await mkdir(path.dirname(filePath), { recursive: true });
+  // The next build repairs a file that a power loss truncated, so `fsync` would only cost time.
+  await writeFileAtomic(filePath, bytes, { fsync: false });
+}
+
+/** Writes each file before the file that refers to it, so a running server stays consistent. */
+export async function writeSite(
+  outputDirectory: string,
+  manifest: ContentManifest,
+  volumes: CompiledVolume[],
+): Promise<void> {
+  const writeText = (relativePath: string, text: string): Promise<void> =>
+    writeIfChanged(path.join(outputDirectory, relativePath), Buffer.from(text));
+  const mediaFiles = volumes.flatMap(({ media }) => media.files);
+  const paths = [...mediaFiles.map(({ url }) => url), ...volumes.map(getVolumePath), MANIFEST_PATH];
+  const previousPaths = await readBuildRecord(outputDirectory);
+  assertPathsUnused(outputDirectory, difference(paths, previousPaths));
+
+  // Recording first lets the next build replace or delete the files of an interrupted one.
+  await writeText(BUILD_RECORD_PATH, union(paths, previousPaths).join("\n"));
+  await mapConcurrently(mediaFiles, async ({ url, sourcePath }) =>
+    writeIfChanged(path.join(outputDirectory, url), await readFile(sourcePath)),
+  );
+  for (const volume of volumes) {
+    await writeText(getVolumePath(volume), JSON.stringify(volume.content));
+  }
+  await writeText(MANIFEST_PATH, JSON.stringify(manifest));
+
+  await mapConcurrently(difference(previousPaths, paths), (obsoletePath) =>
+    rm(path.join(outputDirectory, obsoletePath), { force: true }),
+  );
+  await writeText(BUILD_RECORD_PATH, paths.join("\n"));
+}
