@@ -1,3 +1,5 @@
+import { setImmediate, setTimeout } from "node:timers/promises";
+
 import type { FastifyInstance } from "fastify";
 
 import { readServerConfig } from "./config";
@@ -7,9 +9,21 @@ import { createContentServer } from "./contentServer";
 const CONNECTION_BACKLOG = 4096;
 const SHUTDOWN_TIMEOUT_MS = 5000;
 
+/**
+ * Node accepts one connection per event loop iteration. Starting one request per iteration keeps
+ * iterations short, so busy keep-alive connections cannot starve new ones.
+ */
+function limitRequestsPerIteration(server: FastifyInstance): void {
+  let lastRequestStart = Promise.resolve();
+  server.addHook("onRequest", async () => {
+    lastRequestStart = lastRequestStart.then(() => setImmediate());
+    await lastRequestStart;
+  });
+}
+
 async function stopServer(server: FastifyInstance): Promise<void> {
-  setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
-  await server.close();
+  await Promise.race([server.close(), setTimeout(SHUTDOWN_TIMEOUT_MS, undefined, { ref: false })]);
+  server.server.closeAllConnections();
 }
 
 async function startServer(): Promise<void> {
@@ -19,6 +33,7 @@ async function startServer(): Promise<void> {
     tls,
     recordEvent: (event) => console.log(JSON.stringify(event)),
   });
+  limitRequestsPerIteration(server);
   const url = await server.listen({ port, host, backlog: CONNECTION_BACKLOG });
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => stopServer(server));
 

@@ -7,7 +7,8 @@ import type { FastifyInstance } from "fastify";
 
 type StaticRouteOptions = { contentDirectory: string };
 
-const GZIP_LEVEL = 3;
+/** Level 3 takes half the time of the default level, and one chunk holds a compressed volume. */
+const GZIP_OPTIONS = { level: 3, chunkSize: 65_536 };
 
 /** @fastify/static rejects `..` segments but follows symbolic links out of `rootDirectory`. */
 function isInsideRoot(pathname: string, rootDirectory: string): boolean {
@@ -57,7 +58,8 @@ export async function registerCatalogRoutes(
 
   await server.register(fastifyCompress, {
     encodings: ["gzip"],
-    zlibOptions: { level: GZIP_LEVEL },
+    zlibOptions: GZIP_OPTIONS,
+    detectAlreadyCompressed: false,
     globalDecompression: false,
   });
   await server.register(fastifyStatic, {

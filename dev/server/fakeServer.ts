@@ -47,6 +47,10 @@ export async function startFakeServer({
 
   function createProxyServer(): FastifyInstance {
     const server = fastify({ forceCloseConnections: true });
+    // Without keep-alive, no client reuses a dead socket after `stop` and `restart`.
+    server.addHook("onRequest", async (_request, reply) => {
+      reply.header("connection", "close");
+    });
     server.register(fastifyCors, { exposedHeaders: ["ETag"] });
     server.register(registerFaultProxy, {
       contentServer,
@@ -59,7 +63,7 @@ export async function startFakeServer({
 
   let proxyServer = createProxyServer();
   const url = await proxyServer.listen({ port, host });
-  const [{ port: boundPort }] = proxyServer.addresses();
+  const boundPort = Number(new URL(url).port);
 
   async function stop(): Promise<void> {
     await proxyServer.close();

@@ -25,6 +25,7 @@ type FaultProxyOptions = {
 type ProxyRoute = { Body: Buffer | undefined };
 type BufferedResponse = { statusCode: number; headers: OutgoingHttpHeaders; body: Buffer };
 
+const HOP_BY_HOP_HEADERS = ["connection", "transfer-encoding"];
 const CAPTIVE_PORTAL_HTML =
   "<!doctype html><title>School Wi-Fi</title><h1>Sign in to continue</h1>";
 
@@ -50,7 +51,7 @@ async function createResponse(
     headers: request.headers,
     body: request.body,
   });
-  return { statusCode, headers: omit(headers, "transfer-encoding"), body: rawPayload };
+  return { statusCode, headers: omit(headers, HOP_BY_HOP_HEADERS), body: rawPayload };
 }
 
 function selectSentBytes(body: Buffer, fault: Fault | null): Buffer {
@@ -98,8 +99,7 @@ export async function registerFaultProxy(
 
       reply.hijack();
       if (reply.raw.destroyed) return;
-      // Without keep-alive, no client reuses a dead socket after `stop` and `restart`.
-      reply.headers({ ...headers, connection: "close" });
+      reply.headers(headers);
       if (body.length > 0) reply.header("content-length", body.length);
       reply.raw.writeHead(statusCode, reply.getHeaders() as OutgoingHttpHeaders);
       writeBody(reply.raw, sentBytes, fault);

@@ -1,0 +1,24 @@
+import { lanNetwork } from "lan-network";
+
+import { runCommand } from "@/scripts/sources/runCommand";
+import { SourceError } from "@/scripts/sources/SourceError";
+
+import { CONTENT_SERVER_PORT, startDevServer } from "./server/devServer";
+import { runExpo } from "./server/runExpo";
+
+runCommand(async () => {
+  const [platform, ...expoArguments] = process.argv.slice(2);
+  if (platform !== "ios" && platform !== "android") {
+    throw new SourceError([`platform: expected ios or android, received "${platform}"`]);
+  }
+
+  // The Expo CLI selects Metro's address with the same package, so both use one interface.
+  const { address } = await lanNetwork();
+  const contentUrl = `http://${address}:${CONTENT_SERVER_PORT}`;
+  const server = await startDevServer();
+
+  console.log(`Serving the content at ${contentUrl}`);
+  process.exitCode = await runExpo([`run:${platform}`, ...expoArguments], {
+    EXPO_PUBLIC_CONTENT_URL: contentUrl,
+  }).finally(server.stop);
+});
