@@ -1,14 +1,12 @@
 import { realpathSync } from "node:fs";
 import path from "node:path";
 
-import fastifyCompress from "@fastify/compress";
 import fastifyStatic, { type FastifyStaticOptions } from "@fastify/static";
 import type { FastifyInstance } from "fastify";
 
-type StaticRouteOptions = { contentDirectory: string };
+import { addCompressionHook } from "./compression";
 
-/** Level 3 takes half the time of the default level, and one chunk holds a compressed volume. */
-const GZIP_OPTIONS = { level: 3, chunkSize: 65_536 };
+type StaticRouteOptions = { contentDirectory: string };
 
 /** @fastify/static rejects `..` segments but follows symbolic links out of `rootDirectory`. */
 function isInsideRoot(pathname: string, rootDirectory: string): boolean {
@@ -50,18 +48,8 @@ export async function registerCatalogRoutes(
   server.addHook("onRequest", async (request) => {
     if (request.headers["if-none-match"]) delete request.headers["cache-control"];
   });
-  // @fastify/compress would gzip the empty stream of a 304 and set `Content-Encoding`, which a
-  // cache then merges into its stored response.
-  server.addHook("onSend", async (_request, reply, payload) =>
-    reply.statusCode === 304 ? null : payload,
-  );
+  addCompressionHook(server);
 
-  await server.register(fastifyCompress, {
-    encodings: ["gzip"],
-    zlibOptions: GZIP_OPTIONS,
-    detectAlreadyCompressed: false,
-    globalDecompression: false,
-  });
   await server.register(fastifyStatic, {
     ...SHARED_STATIC_OPTIONS,
     root: path.resolve(contentDirectory),
