@@ -6,5 +6,5 @@ introductions:
   - { speaker: jonas, text: "Ich heiße Jonas und komme aus Hamburg. Ich bin neu hier." }
   - { speaker: amira, text: "Mein Name ist Amira. Ich komme aus Österreich." }
   - { speaker: david, text: "Ich bin David aus der Schweiz. Ich bin elf Jahre alt." }
-  - { speaker: frau-sommer, text: "Guten Morgen! Willkommen in Klasse 5b!" }
+  - { speaker: frau-sommer, text: "Guten Morgen! Ich bin die Lehrerin von Klasse 5b." }
   - { speaker: fips, text: "Piep! Ich bin Fips, der Buchfink. Ich helfe dir." }

@@ -125,3 +125,9 @@ export const blockSchema = z.discriminatedUnion("type", [
 ]);
 
 export type Block = z.infer<typeof blockSchema>;
+export type BlockOf<Type extends Block["type"]> = Extract<Block, { type: Type }>;
+export type TaskBlock = Exclude<Block, { type: "box" | "selfCheck" }>;
+
+export function isTaskBlock(block: Block): block is TaskBlock {
+  return "instruction" in block;
+}

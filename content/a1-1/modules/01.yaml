@@ -280,12 +280,13 @@ pages:
     blocks:
       - type: box
         kind: grammar
-        title: Die Zahlen von null bis zwanzig
+        title: Die Zahlen bis zwanzig
         rows:
-          - [0 null, 1 eins, 2 zwei, 3 drei, 4 vier, 5 fünf]
-          - [6 sechs, 7 sieben, 8 acht, 9 neun, 10 zehn, 11 elf]
-          - [12 zwölf, 13 drei_zehn_, 14 vier_zehn_, 15 fünf_zehn_, 16 sech_zehn_, 17 sieb_zehn_]
-          - [18 acht_zehn_, 19 neun_zehn_, 20 zwanzig, –, –, –]
+          - [1 eins, 2 zwei, 3 drei, 4 vier, 5 fünf]
+          - [6 sechs, 7 sieben, 8 acht, 9 neun, 10 zehn]
+          - [11 elf, 12 zwölf, 13 drei_zehn_, 14 vier_zehn_, 15 fünf_zehn_]
+          - [16 sech_zehn_, 17 sieb_zehn_, 18 acht_zehn_, 19 neun_zehn_, 20 zwanzig]
+        lines: ["Und die 0? Sie heißt null."]
       - type: dialogue
         instruction: Wie alt bist du? Hör zu und ergänze.
         audioExercise: a1-1-m1-wie-alt-bist-du
@@ -368,7 +369,7 @@ audioExercises:
   - id: a1-1-m1-mila-ist-muede
     title: Mila ist müde
     lines:
-      - { speaker: narrator, text: "Das ist Lindenbrück. Und das sind Mila und Amira." }
+      - { speaker: narrator, text: "Willkommen in Lindenbrück! Es ist acht Uhr. Da kommt Mila. Und da ist Amira." }
       - { speaker: mila, text: "Hallo, Amira! Wie geht's?" }
       - { speaker: amira, text: "Danke, gut. Und dir?" }
       - { speaker: mila, text: "Ach, schlecht. Ich bin so müde!" }
@@ -378,11 +379,11 @@ audioExercises:
   - id: a1-1-m1-vier-gruesse
     title: Ein Tag, vier Grüße
     lines:
-      - { speaker: mila, text: "Tschüss, Herr Keller!" }
+      - { speaker: mila, text: "Die Schule ist aus. Tschüss, Herr Keller!" }
       - { speaker: herr-keller, text: "Auf Wiedersehen, Mila!" }
       - { speaker: mila, text: "Tschüss, David!" }
       - { speaker: david, text: "Tschüss! Bis bald!" }
-      - { speaker: mila, text: "Hallo, Oma Helga!" }
+      - { speaker: mila, text: "Oh, da ist ja Oma Helga. Hallo, Oma!" }
       - { speaker: oma-helga, text: "Guten Abend, Mila! Wie geht's?" }
       - { speaker: mila, text: "Sehr gut, danke. Aber ich bin müde. Gute Nacht, Mama!" }
       - { speaker: frau-berger, text: "Schlaf gut, Mila!" }

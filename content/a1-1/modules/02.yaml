@@ -275,7 +275,7 @@ pages:
           - { picture: own:hoeren, caption: "[Hört] zu!" }
           - { picture: noto:shushing-face, caption: "Seid [leise]!" }
           - { picture: noto:speaking-head, caption: "[Sprecht] nach!" }
-          - { picture: noto:notebook, caption: "Öffnet das [Heft]!" }
+          - { picture: noto:notebook, caption: "Nehmt das [Heft]!" }
       - type: speak
         instruction: Zeigt auf Dinge und fragt.
         bubbles: [Wie heißt das auf Deutsch?, "Heft. {das:Das} Heft.", Danke schön!]
@@ -305,7 +305,7 @@ pages:
           - ["{die:eine} Tafel.", "{die:keine} Tafel."]
           - ["{das:ein} Heft.", "{das:kein} Heft."]
       - type: choice
-        instruction: Davids Roboter lernt Deutsch. Was ist es wirklich? Kreuze an.
+        instruction: Robo rät. Was ist es wirklich? Hör zu und kreuze an.
         audioExercise: a1-1-m2-davids-roboter
         picture: noto:robot
         items:
@@ -348,7 +348,7 @@ pages:
           - ["{das:das}", "{das:ein} Lineal"]
         lines: ["Das ist {die:eine} Schere.", "{die:Die} Schere ist rot."]
       - type: choice
-        instruction: Morgen bastelt die Klasse. Was steht auf der Liste? Kreuze an.
+        instruction: Was steht auf der Liste? Hör zu und kreuze an.
         audioExercise: a1-1-m2-packliste
         picture: noto:clipboard
         items:

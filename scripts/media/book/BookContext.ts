@@ -1,0 +1,14 @@
+import { createContext } from "react";
+
+import type { Speaker } from "@/scripts/sources/sourceSchemas";
+
+type BookLookups = {
+  speakerById: Record<string, Speaker>;
+  trackNumberById: Map<string, number>;
+};
+
+/** Resolves the ids in the blocks of one module. */
+export const BookContext = createContext<BookLookups>({
+  speakerById: {},
+  trackNumberById: new Map(),
+});
