@@ -1,0 +1,32 @@
+import { existsSync, readFileSync } from "node:fs";
+import path from "node:path";
+
+import { icons as notoIconSet } from "@iconify-json/noto";
+
+import { SourceError } from "@/scripts/sources/SourceError";
+
+/** Returns the SVG source of `picture`, a `noto:<name>` or `own:<name>` reference. */
+export function readPictureSvg(sourceDirectory: string, picture: string): string {
+  const [collection, name] = picture.split(":");
+  return collection === "noto" ? readNotoSvg(name) : readOwnSvg(sourceDirectory, name);
+}
+
+function readNotoSvg(name: string): string {
+  const { icons, aliases, width, height } = notoIconSet;
+  const body = icons[aliases?.[name]?.parent ?? name]?.body;
+  if (!body) throw new SourceError([`unknown picture "noto:${name}": no Noto Emoji has that name`]);
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">${body}</svg>`;
+}
+
+function readOwnSvg(sourceDirectory: string, name: string): string {
+  const filePath = path.join(sourceDirectory, "artwork", `${name}.svg`);
+  if (!existsSync(filePath)) {
+    throw new SourceError([`unknown picture "own:${name}": ${filePath} does not exist`]);
+  }
+  return readHashedText(filePath);
+}
+
+/** Reads a text file that is a job input. Git may check it out with CRLF, which changes its hash. */
+export function readHashedText(filePath: string): string {
+  return readFileSync(filePath, "utf8").replaceAll("\r\n", "\n");
+}
