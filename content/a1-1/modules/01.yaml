@@ -322,7 +322,7 @@ pages:
         lines:
           - { speaker: mila, text: "Woher komm_st_ du, Amira?" }
           - { speaker: amira, text: "Ich komm_e_ aus Österreich, aus [Wien]." }
-          - { speaker: david, text: "Ich komm_e_ aus der Schweiz, aus [Basel]." }
+          - { speaker: david, text: "Ich komm_e_ aus der Schweiz." }
           - { speaker: jonas, text: "Und ich komm_e_ aus [Hamburg]." }
           - { speaker: mila, text: "Und wo wohn_st_ du jetzt?" }
           - { speaker: jonas, text: "Na, hier! Ich wohn_e_ in Lindenbrück." }
@@ -432,7 +432,7 @@ audioExercises:
     lines:
       - { speaker: mila, text: "Guten Tag, hier ist Radio Mila! Woher kommst du, Amira?" }
       - { speaker: amira, text: "Ich komme aus Österreich, aus Wien." }
-      - { speaker: david, text: "Ich komme aus der Schweiz, aus Basel." }
+      - { speaker: david, text: "Ich komme aus der Schweiz." }
       - { speaker: jonas, text: "Und ich komme aus Hamburg." }
       - { speaker: mila, text: "Und wo wohnst du jetzt?" }
       - { speaker: jonas, text: "Na, hier! Ich wohne in Lindenbrück." }

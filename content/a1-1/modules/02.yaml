@@ -183,7 +183,6 @@ pages:
           - { picture: noto:school, caption: "[die] Schule" }
           - { picture: noto:bird, caption: "[der] Vogel" }
           - { picture: noto:house, caption: "[das] Haus" }
-          - { picture: noto:chair, caption: "[der] Stuhl" }
           - { picture: noto:cityscape, caption: "[die] Stadt" }
       - type: match
         instruction: Mila und David spielen. Hör zu und verbinde.

@@ -178,4 +178,17 @@ thead {
   .task {
     flex: 1;
   }
+
+  .writing-area {
+    min-height: calc(4 * var(--writing-line-height));
+  }
+
+  .bubbles {
+    flex-direction: column;
+    align-items: start;
+  }
+
+  .bubble:nth-child(even) {
+    align-self: end;
+  }
 }

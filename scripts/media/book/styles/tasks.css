@@ -137,8 +137,7 @@
 }
 
 .match {
-  grid-template-columns: auto minmax(12mm, 38mm) auto;
-  justify-content: start;
+  grid-template-columns: auto minmax(12mm, 1fr) auto 1fr;
   column-gap: 0;
 }
 
@@ -205,13 +204,14 @@
 
 .pictures {
   display: flex;
-  gap: 3mm;
+  gap: 6mm;
   line-height: 1.5;
   text-align: center;
-  text-wrap: balance;
+  text-wrap: wrap;
 
+  /* The figures shrink in proportion, so either all captions wrap or none does. */
   figure {
-    flex: 1;
+    flex: auto;
   }
 
   img {
