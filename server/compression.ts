@@ -35,13 +35,16 @@ export function addCompressionHook(server: FastifyInstance): void {
     return body;
   }
 
-  server.addHook<unknown, { Params: { "*": string } }>("onSend", async (request, reply, payload) => {
-    const isWholeFile = reply.statusCode === 200 && payload instanceof Readable;
-    if (!isWholeFile || !canReceiveGzipBody(request)) return payload;
+  server.addHook<unknown, { Params: { "*": string } }>(
+    "onSend",
+    async (request, reply, payload) => {
+      const isWholeFile = reply.statusCode === 200 && payload instanceof Readable;
+      if (!isWholeFile || !canReceiveGzipBody(request)) return payload;
 
-    const etag = String(reply.getHeader("etag"));
-    const body = await getCompressedBody(request.params["*"], etag, payload);
-    reply.headers({ "content-encoding": "gzip", "content-length": body.length });
-    return body;
-  });
+      const etag = String(reply.getHeader("etag"));
+      const body = await getCompressedBody(request.params["*"], etag, payload);
+      reply.headers({ "content-encoding": "gzip", "content-length": body.length });
+      return body;
+    },
+  );
 }

@@ -1,4 +1,5 @@
 import { readFile } from "node:fs/promises";
+import path from "node:path";
 
 import { type Canvas, createCanvas } from "@napi-rs/canvas";
 import { getDocument, VerbosityLevel } from "pdfjs-dist/legacy/build/pdf.mjs";
@@ -6,6 +7,7 @@ import { getDocument, VerbosityLevel } from "pdfjs-dist/legacy/build/pdf.mjs";
 type PageImageOptions = { pdfPath: string; pageNumber: number; heightPx: number };
 
 const JPEG_QUALITY = 85;
+const PDFJS_DIRECTORY = path.dirname(require.resolve("pdfjs-dist/package.json"));
 
 /** Returns the page `pageNumber` (1-based) of `pdfPath` as a JPEG. */
 export async function renderPageImage({
@@ -14,7 +16,11 @@ export async function renderPageImage({
   heightPx,
 }: PageImageOptions): Promise<Buffer> {
   const data = new Uint8Array(await readFile(pdfPath));
-  const loadingTask = getDocument({ data, verbosity: VerbosityLevel.ERRORS });
+  const loadingTask = getDocument({
+    data,
+    standardFontDataUrl: `${PDFJS_DIRECTORY}/standard_fonts/`,
+    verbosity: VerbosityLevel.ERRORS,
+  });
   try {
     const document = await loadingTask.promise;
     const page = await document.getPage(pageNumber);

@@ -71,17 +71,23 @@ describe("JSON", () => {
     expect(response.headers["content-encoding"]).toBeUndefined();
   });
 
-  test.each([{}, { "accept-encoding": "gzip;q=0" }])("is uncompressed given %j", async (headers) => {
-    const response = await getResponse("/manifest.json", headers);
+  test.each([{}, { "accept-encoding": "gzip;q=0" }])(
+    "is uncompressed given %j",
+    async (headers) => {
+      const response = await getResponse("/manifest.json", headers);
 
-    expect(response.body.toString()).toBe('{"version":1}');
-  });
+      expect(response.body.toString()).toBe('{"version":1}');
+    },
+  );
 
   test("is sent again after a change", async () => {
     const { headers } = await getResponse("/manifest.json", { "accept-encoding": "gzip" });
     writeFileSync(path.join(contentDirectory, "manifest.json"), '{"version":10}');
 
-    const response = await getResponse("/manifest.json", { "accept-encoding": "gzip", "if-none-match": headers.etag });
+    const response = await getResponse("/manifest.json", {
+      "accept-encoding": "gzip",
+      "if-none-match": headers.etag,
+    });
 
     expect(gunzipSync(response.body).toString()).toBe('{"version":10}');
   });
@@ -91,7 +97,11 @@ describe("JSON", () => {
     ["a HEAD", "HEAD", {}],
     ["a range request", "GET", { range: "bytes=0-3" }],
   ])("is complete after %s of the same file", async (_description, method, headers) => {
-    await server.inject({ method, url: "/manifest.json", headers: { ...headers, "accept-encoding": "gzip" } });
+    await server.inject({
+      method,
+      url: "/manifest.json",
+      headers: { ...headers, "accept-encoding": "gzip" },
+    });
 
     const response = await getResponse("/manifest.json", { "accept-encoding": "gzip" });
 
