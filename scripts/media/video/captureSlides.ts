@@ -3,6 +3,7 @@ import uniq from "lodash/uniq";
 
 import type { RenderContext } from "@/scripts/media/renderJob";
 import { loadDocument } from "@/scripts/media/templates/renderDocument";
+import { normalizeText } from "@/scripts/sources/fieldSchemas";
 
 const SLIDE_SIZE = { width: 1280, height: 720 };
 /** 13 points on a phone that is 390 points wide. */
@@ -39,7 +40,7 @@ export async function captureSlides(
   await loadDocument(page, html);
   const fittedTexts = await page.locator(".fit").evaluateAll(fitBoxes, MIN_LEGIBLE_FONT_SIZE);
   const overflows = fittedTexts.filter(({ fontSize }) => fontSize < MIN_LEGIBLE_FONT_SIZE);
-  for (const text of uniq(overflows.map((overflow) => overflow.text))) {
+  for (const text of uniq(overflows.map((overflow) => normalizeText(overflow.text)))) {
     reportWarning(
       `slide overflows at a font size of ${MIN_LEGIBLE_FONT_SIZE} px; shorten "${text}"`,
     );

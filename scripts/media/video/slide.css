@@ -131,6 +131,7 @@ footer {
 
   .bubble {
     --tail-size: 44px;
+    padding: 16px 0;
     border-radius: 56px;
     text-align: center;
   }
@@ -140,9 +141,9 @@ footer {
     flex-direction: column;
     justify-content: safe center;
     gap: 20px;
-    min-height: 320px;
-    max-height: 550px;
-    padding: 32px 40px;
+    min-height: 290px;
+    max-height: 520px;
+    padding: 16px 40px;
     font-size: 96px;
     white-space: pre-line;
     text-wrap: balance;
