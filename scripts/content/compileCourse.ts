@@ -1,11 +1,23 @@
 import { inspectCourse } from "@/scripts/sources/loadCourse";
 import { assertNoProblems, collectProblems } from "@/scripts/sources/SourceError";
+import type { VolumeSource } from "@/scripts/sources/sourceSchemas";
 import { MAX_VOLUME_JSON_BYTES } from "@/src/data/contentSchemas";
 
 import { type CompiledVolume, compileVolume, type VolumeInput } from "./compileVolume";
 import { selectFingerprints } from "./fingerprints";
 import { readBook } from "./readBook";
 import { readVolumeMedia } from "./readVolumeMedia";
+
+async function readVolumeInput(source: VolumeSource): Promise<{ input?: VolumeInput; problems: string[] }> {
+  const bookProblems: string[] = [];
+  const mediaProblems: string[] = [];
+  const [pageTexts, media] = await Promise.all([
+    collectProblems(readBook(source), bookProblems),
+    collectProblems(readVolumeMedia(source), mediaProblems),
+  ]);
+  const input = pageTexts && media ? { source, media, pageTexts } : undefined;
+  return { input, problems: [...bookProblems, ...mediaProblems] };
+}
 
 function findSizeProblems({ source, content }: CompiledVolume): string[] {
   const sizeBytes = Buffer.byteLength(JSON.stringify(content));
@@ -18,13 +30,9 @@ function findSizeProblems({ source, content }: CompiledVolume): string[] {
 /** Returns the published form of each volume, or throws a `SourceError`. Writes nothing. */
 export async function compileCourse(sourceDirectory: string): Promise<CompiledVolume[]> {
   const { course, problems } = await inspectCourse(sourceDirectory);
-  const inputs: VolumeInput[] = [];
-  for (const source of course.volumes) {
-    const pageTexts = await collectProblems(readBook(source), problems);
-    const media = await collectProblems(readVolumeMedia(source), problems);
-    if (pageTexts && media) inputs.push({ source, media, pageTexts });
-  }
-  assertNoProblems(problems);
+  const results = await Promise.all(course.volumes.map(readVolumeInput));
+  assertNoProblems([...problems, ...results.flatMap((result) => result.problems)]);
+  const inputs = results.flatMap(({ input }) => input ?? []);
 
   const remainingFingerprints = selectFingerprints(inputs.flatMap((input) => input.pageTexts));
   const volumes = inputs.map((input) =>
