@@ -82,6 +82,7 @@ export async function readYamlFile<Data>(
       ({ offset, message }) => `${formatLine(offset)}: invalid YAML: ${message}`,
     ),
   );
+  if (!document.contents) throw new SourceError([`${filePath}: is empty`]);
   restoreTextScalars(document, schema);
   const result = schema.safeParse(document.toJS(), { reportInput: true });
   if (!result.success) {

@@ -23,11 +23,11 @@ export async function readSourceFile(filePath: string): Promise<Buffer> {
   });
 }
 
-/** Returns the UTF-8 text of `filePath` without a byte order mark. */
+/** Returns the UTF-8 text of `filePath` with LF line ends and no byte order mark. */
 export async function readTextFile(filePath: string): Promise<string> {
   const bytes = await readSourceFile(filePath);
   if (!isUtf8(bytes)) throw new SourceError([`${filePath}: invalid encoding; save it as UTF-8`]);
-  return new TextDecoder().decode(bytes);
+  return new TextDecoder().decode(bytes).replace(/\r\n?/g, "\n");
 }
 
 /** Returns the normalized, non-empty lines of `filePath`. */

@@ -28,6 +28,7 @@ async function loadFirstModule() {
 test.each([
   ["a byte order mark", `\uFEFF${MODULE_YAML}`],
   ["CRLF", MODULE_YAML.replaceAll("\n", "\r\n")],
+  ["CR", MODULE_YAML.replaceAll("\n", "\r")],
   ["decomposed umlauts", MODULE_YAML.normalize("NFD")],
   ["a capitalized article", MODULE_YAML.replace("article: die", "article: Die")],
   ["stray spaces", MODULE_YAML.replace("In der Schule", '" In  der\u00A0Schule "  ')],
@@ -112,6 +113,12 @@ test.each(["latin1", "utf16le"] as const)("reports a file in %s", async (encodin
   writeFixtureFile(directory, MODULE_PATH, Buffer.from(MODULE_YAML, encoding));
 
   expect(await listProblems()).toEqual([`${MODULE_PATH}: invalid encoding; save it as UTF-8`]);
+});
+
+test("reports an empty file", async () => {
+  writeFixtureFile(directory, MODULE_PATH, "");
+
+  expect(await listProblems()).toEqual([`${MODULE_PATH}: is empty`]);
 });
 
 test("reports a module file with the extension .yml", async () => {
