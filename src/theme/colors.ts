@@ -18,6 +18,7 @@ export const colors = {
   onDarkSecondary: "#CFCDDC",
   /** Lightens a dark or colored background. */
   highlight: "rgba(255, 255, 255, 0.16)",
+  highlightStrong: "rgba(255, 255, 255, 0.4)",
   /** Darkens the screen behind a sheet, a dialog or the camera's controls. */
   scrim: "rgba(23, 22, 42, 0.64)",
 } as const;
@@ -44,4 +45,11 @@ export const successPalette: Palette = {
   light: colors.successLight,
   dark: colors.successDark,
   onMain: colors.text,
+};
+
+export const videoPalette: Palette = {
+  main: colors.videoBackground,
+  light: colors.progressTrack,
+  dark: "#37354D",
+  onMain: colors.onDark,
 };

@@ -1,0 +1,36 @@
+import type { Word } from "@/src/data/contentSchemas";
+
+import { type RandomSource, removeRandomItem } from "./random";
+
+/** Two words' pictures have different names but the same content hash if the files are equal. */
+function getPictureHash({ imageUrl }: Word): string {
+  return imageUrl.slice(imageUrl.indexOf("."));
+}
+
+function areConfusable(first: Word, second: Word): boolean {
+  return (
+    first.lemma.toLowerCase() === second.lemma.toLowerCase() ||
+    getPictureHash(first) === getPictureHash(second)
+  );
+}
+
+/**
+ * Adds random `candidates` to `words` until there are `count`, skipping each candidate that shares
+ * its lemma or picture with a word already there.
+ */
+export function addDistinctWords(
+  words: Word[],
+  candidates: Word[],
+  count: number,
+  random: RandomSource,
+): Word[] {
+  const distinctWords = [...words];
+  const remainingCandidates = [...candidates];
+  while (distinctWords.length < count && remainingCandidates.length > 0) {
+    const candidate = removeRandomItem(remainingCandidates, random);
+    if (!distinctWords.some((word) => areConfusable(word, candidate))) {
+      distinctWords.push(candidate);
+    }
+  }
+  return distinctWords;
+}

@@ -1,0 +1,59 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import PQueue from "p-queue";
+
+import { storageKeyPrefixes } from "./storageKeys";
+
+/** `isIntact` is false when part of the stored text is missing from `value`. */
+export type ReadResult<Value> = { value: Value; isIntact: boolean };
+
+/** `json` is `undefined` for a missing key and `null` for text that is not JSON. */
+export type ValueParser<Value> = (json: unknown) => ReadResult<Value>;
+
+const writeQueue = new PQueue({ concurrency: 1 });
+
+function parseJson(text: string | null): unknown {
+  if (text === null) return undefined;
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+export async function readJson(key: string): Promise<unknown> {
+  return parseJson(await AsyncStorage.getItem(key));
+}
+
+export function writeJson(key: string, value: unknown): Promise<void> {
+  return writeQueue.add(() => AsyncStorage.setItem(key, JSON.stringify(value)));
+}
+
+/** Reads, updates and writes `key` with no other write in between. Backs up a damaged value. */
+export function updateJson<Value>(
+  key: string,
+  parseValue: ValueParser<Value>,
+  updateValue: (value: Value) => Value,
+): Promise<Value> {
+  return writeQueue.add(async () => {
+    const text = await AsyncStorage.getItem(key);
+    const { value, isIntact } = parseValue(parseJson(text));
+    if (text !== null && !isIntact) {
+      await AsyncStorage.setItem(`${storageKeyPrefixes.backup}${key}:${Date.now()}`, text);
+    }
+    const updatedValue = updateValue(value);
+    await AsyncStorage.setItem(key, JSON.stringify(updatedValue));
+    return updatedValue;
+  });
+}
+
+export async function listKeys(prefix: string): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter((key) => key.startsWith(prefix)).sort();
+}
+
+export function removeKeys(shouldRemove: (key: string) => boolean): Promise<void> {
+  return writeQueue.add(async () => {
+    const keys = (await AsyncStorage.getAllKeys()).filter(shouldRemove);
+    await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
+  });
+}

@@ -1,0 +1,74 @@
+import { createId } from "@/src/utils/createId";
+
+import { listKeys, removeKeys } from "./jsonStorage";
+import { createRecordList, type RecordList } from "./recordList";
+import {
+  type Favourite,
+  favouriteSchema,
+  type GameResult,
+  gameResultSchema,
+  type QuizResult,
+  quizResultSchema,
+} from "./recordSchemas";
+import { storageKeyPrefixes, storageKeys } from "./storageKeys";
+
+const favouriteList = createRecordList(storageKeys.favourites, favouriteSchema);
+const quizResultList = createRecordList(storageKeys.quizResults, quizResultSchema);
+
+function getGameResultList({ playedAt }: GameResult): RecordList<GameResult> {
+  const month = playedAt.slice(0, "YYYY-MM".length);
+  return createRecordList(storageKeyPrefixes.gameResults + month, gameResultSchema);
+}
+
+function omitRecord<Item extends { id: string }>(records: Item[], { id }: Item): Item[] {
+  return records.filter((record) => record.id !== id);
+}
+
+export async function readFavourites(): Promise<Favourite[]> {
+  return (await favouriteList.readRecords()).value;
+}
+
+export function toggleFavourite(wordId: string): Promise<Favourite[]> {
+  return favouriteList.updateRecords((favourites) => {
+    const otherFavourites = favourites.filter((favourite) => favourite.wordId !== wordId);
+    if (otherFavourites.length < favourites.length) return otherFavourites;
+    return [...favourites, { id: createId(), wordId, createdAt: new Date().toISOString() }];
+  });
+}
+
+export async function readResults(): Promise<(GameResult | QuizResult)[]> {
+  const monthKeys = await listKeys(storageKeyPrefixes.gameResults);
+  const lists = [
+    ...monthKeys.map((key) => createRecordList(key, gameResultSchema)),
+    quizResultList,
+  ];
+  const listContents = await Promise.all(lists.map((list) => list.readRecords()));
+  return listContents.map(({ value }) => value).flat();
+}
+
+/** Stores `result` once, however often it is called with the same `result.id`. */
+export async function saveResult(result: GameResult | QuizResult): Promise<void> {
+  if ("game" in result) {
+    await getGameResultList(result).updateRecords((list) => [...omitRecord(list, result), result]);
+  } else {
+    await quizResultList.updateRecords((list) => [...omitRecord(list, result), result]);
+  }
+}
+
+export async function deleteResult(result: GameResult | QuizResult): Promise<void> {
+  if ("game" in result) {
+    await getGameResultList(result).updateRecords((list) => omitRecord(list, result));
+  } else {
+    await quizResultList.updateRecords((list) => omitRecord(list, result));
+  }
+}
+
+/** Deletes all favourites and results, and the backups of their damaged values. */
+export function deleteProgress(): Promise<void> {
+  const prefixes = [
+    storageKeys.favourites,
+    storageKeys.quizResults,
+    storageKeyPrefixes.gameResults,
+  ].flatMap((prefix) => [prefix, storageKeyPrefixes.backup + prefix]);
+  return removeKeys((key) => prefixes.some((prefix) => key.startsWith(prefix)));
+}

@@ -1,0 +1,36 @@
+import isEqual from "lodash/isEqual";
+
+import { createId } from "@/src/utils/createId";
+
+import { readJson, type ReadResult, updateJson, writeJson } from "./jsonStorage";
+import { type Settings, storedSettingsSchema } from "./recordSchemas";
+import { storageKeys } from "./storageKeys";
+
+const SCHEMA_VERSION = 1;
+const FIRST_LAUNCH_SETTINGS = { analyticsOn: true };
+
+function parseSettings(json: unknown = FIRST_LAUNCH_SETTINGS): ReadResult<Settings> {
+  const fields = storedSettingsSchema.safeParse(json).data ?? storedSettingsSchema.parse({});
+  const settings = { ...fields, installId: fields.installId ?? createId() };
+  return { value: settings, isIntact: isEqual(settings, json) };
+}
+
+export function writeSettings(changes: Partial<Settings>): Promise<Settings> {
+  return updateJson(storageKeys.settings, parseSettings, (settings) => ({
+    ...settings,
+    ...changes,
+  }));
+}
+
+/** Reads the settings, and stores them with a new `installId` if they are missing or damaged. */
+export async function loadSettings(): Promise<Settings> {
+  const { value: settings, isIntact } = parseSettings(await readJson(storageKeys.settings));
+  if (!isIntact) {
+    // A full disk must not prevent the launch. The next launch repeats both writes.
+    await Promise.allSettled([
+      writeJson(storageKeys.schemaVersion, SCHEMA_VERSION),
+      writeSettings(settings),
+    ]);
+  }
+  return settings;
+}
