@@ -1,0 +1,71 @@
+import { selectionAsync } from "expo-haptics";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Grid } from "@/src/components/ui/Grid";
+import { hasMismatch, type MemoryCard, type MemoryState } from "@/src/domain/memory";
+import { formatWord } from "@/src/domain/words";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useAutoplayClip } from "@/src/hooks/useClip";
+import { useLayout } from "@/src/hooks/useLayout";
+import { joinLabels } from "@/src/utils/text";
+
+import { MemoryCardTile } from "./MemoryCardTile";
+import { usePictureLabel } from "./usePictureLabel";
+
+const MAX_TWO_COLUMN_CARD_COUNT = 8;
+
+type Props = { state: MemoryState; onFlip(cardIndex: number): void };
+
+export function MemoryBoard({ state, onFlip }: Props): ReactNode {
+  const { cards, faceUpIndexes, matchedWords } = state;
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const getPictureLabel = usePictureLabel();
+  const uprightColumnCount = cards.length <= MAX_TWO_COLUMN_CARD_COUNT ? 2 : 3;
+
+  function describeCard({ word, face }: MemoryCard): string {
+    return face === "picture" ? getPictureLabel(word) : formatWord(word);
+  }
+
+  const lastMatchedWord = matchedWords.at(-1);
+  const lastFlippedCard = faceUpIndexes.map((index) => cards[index]).at(-1);
+  useAutoplayClip(lastMatchedWord?.audioUrl);
+  useAnnouncement(lastMatchedWord && t("games.pairFound", { answer: formatWord(lastMatchedWord) }));
+  useAnnouncement(
+    lastFlippedCard &&
+      joinLabels([describeCard(lastFlippedCard), hasMismatch(state) && t("games.noPair")]),
+  );
+
+  function handlePress(cardIndex: number): void {
+    void selectionAsync();
+    onFlip(cardIndex);
+  }
+
+  return (
+    <Grid
+      columnCount={isWide ? Math.min(4, cards.length) : uprightColumnCount}
+      gap={10}
+      style={styles.board}
+    >
+      {cards.map((card, cardIndex) => {
+        const isMatched = matchedWords.includes(card.word);
+        const isFaceUp = isMatched || faceUpIndexes.includes(cardIndex);
+        const content = isFaceUp ? describeCard(card) : t("games.faceDown");
+        return (
+          <MemoryCardTile
+            key={cardIndex}
+            card={card}
+            label={joinLabels([t("games.card", { number: cardIndex + 1 }), content])}
+            isFaceUp={isFaceUp}
+            isMatched={isMatched}
+            onPress={() => handlePress(cardIndex)}
+          />
+        );
+      })}
+    </Grid>
+  );
+}
+
+const styles = StyleSheet.create({ board: { flexGrow: 1 } });

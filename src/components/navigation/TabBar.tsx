@@ -1,0 +1,66 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { FittedText } from "@/src/components/ui/FittedText";
+import { FlatPressable } from "@/src/components/ui/FlatPressable";
+import { Icon } from "@/src/components/ui/Icon";
+import { brandPalette, colors } from "@/src/theme/colors";
+import { maxWidths, radii, spacing } from "@/src/theme/metrics";
+
+/** In the order of the navigator's screens. Each name is both an icon and a text key. */
+const TAB_NAMES = ["scan", "book", "practice", "progress"] as const;
+
+/** Unlike the default tab bar, this one has no fixed height and grows with the text size. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+
+  function handlePress(tabIndex: number): void {
+    const { key, name } = state.routes[tabIndex];
+    // On this event, the stack of the active tab returns to its first screen.
+    navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+    if (tabIndex !== state.index) navigation.navigate(name);
+  }
+
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.small) }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TAB_NAMES.map((tabName, tabIndex) => {
+          const isSelected = tabIndex === state.index;
+          const color = isSelected ? brandPalette.dark : colors.textSecondary;
+          return (
+            <FlatPressable
+              key={tabName}
+              role="tab"
+              label={t(`tabs.${tabName}`)}
+              aria-selected={isSelected}
+              style={styles.tab}
+              onPress={() => handlePress(tabIndex)}
+            >
+              <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+                <Icon name={tabName} size={19} color={color} />
+              </View>
+              <FittedText variant="smallBold" color={color} isCentered>
+                {t(`tabs.${tabName}`)}
+              </FittedText>
+            </FlatPressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, borderColor: colors.progressTrack, backgroundColor: colors.surface },
+  tabs: { flexDirection: "row", width: "100%", maxWidth: maxWidths.content, alignSelf: "center" },
+  tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: spacing.small },
+  indicator: {
+    paddingHorizontal: spacing.screen,
+    paddingVertical: 6,
+    borderRadius: radii.round,
+    backgroundColor: colors.surface,
+  },
+  selectedIndicator: { backgroundColor: brandPalette.light },
+});

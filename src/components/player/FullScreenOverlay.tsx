@@ -1,0 +1,85 @@
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { IconButton } from "@/src/components/ui/IconButton";
+import { screenStyles } from "@/src/components/ui/Screen";
+import { useObservable } from "@/src/hooks/useObservable";
+import type { Playback } from "@/src/services/playback/playback";
+import { colors } from "@/src/theme/colors";
+import { MIN_TOUCH_SIZE, radii, spacing } from "@/src/theme/metrics";
+
+import { SeekBar } from "./SeekBar";
+import { TransportControls } from "./TransportControls";
+
+type Props = {
+  playback: Playback;
+  subtitles: ReactNode;
+  subtitlesSwitch: ReactNode;
+  onExit(): void;
+};
+
+/** Covers the video. A tap shows or hides the controls, and they show while it is not playing. */
+export function FullScreenOverlay({
+  playback,
+  subtitles,
+  subtitlesSwitch,
+  onExit,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const [areControlsRequested, setAreControlsRequested] = useState(false);
+  const isPlaying = useObservable(playback.state, ({ status }) => status === "playing");
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <StatusBar hidden />
+      <Pressable
+        role="button"
+        aria-label={t(areControlsRequested ? "player.hideControls" : "player.showControls")}
+        style={StyleSheet.absoluteFill}
+        onPress={() => setAreControlsRequested(!areControlsRequested)}
+      />
+      <IconButton
+        icon="exitFullScreen"
+        label={t("player.exitFullScreen")}
+        color={colors.onDark}
+        backgroundColor={colors.scrim}
+        style={styles.exit}
+        onPress={onExit}
+      />
+      {subtitles}
+      {(areControlsRequested || !isPlaying) && (
+        <View style={styles.controls}>
+          <TransportControls playback={playback} playButtonSize={MIN_TOUCH_SIZE} />
+          <View style={[screenStyles.fill, styles.seekBar]}>
+            <SeekBar playback={playback} />
+          </View>
+          {subtitlesSwitch}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: spacing.small,
+    padding: spacing.small,
+  },
+  exit: { position: "absolute", top: spacing.gap, right: spacing.gap },
+  controls: {
+    alignSelf: "stretch",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: spacing.card,
+    padding: spacing.small,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.videoBackground,
+  },
+  seekBar: { minWidth: 200 },
+});

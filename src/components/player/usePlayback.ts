@@ -1,0 +1,47 @@
+import { useEffect, useEffectEvent, useState } from "react";
+
+import type { Track } from "@/src/components/page/pageTracks";
+import type { Page } from "@/src/data/contentSchemas";
+import { useAppStateListener } from "@/src/hooks/useAppState";
+import { useObservable } from "@/src/hooks/useObservable";
+import { useRuntime } from "@/src/hooks/useRuntime";
+import {
+  createPlayback,
+  type Playback,
+  type PlayerAdapter,
+} from "@/src/services/playback/playback";
+
+export type PlayerProps = { page: Page; track: Track; onFailure(): void };
+
+/** Resolves `url` once, so that a download that finishes does not restart the player. */
+export function useInitialMediaUri(url: string): string {
+  const { mediaLibrary } = useRuntime();
+  const [uri] = useState(() => mediaLibrary.resolveUri(url));
+  return uri;
+}
+
+type Options = {
+  /** Only the first render's adapter is used. */
+  adapter: PlayerAdapter;
+  durationSec: number;
+  playedEvent: "video_played" | "audio_played";
+  onFailure(): void;
+};
+
+/** Starts playing on mount. The calling component does not re-render as the position changes. */
+export function usePlayback({ adapter, durationSec, playedEvent, onFailure }: Options): Playback {
+  const { trackEvent } = useRuntime();
+  const [playback] = useState(() => createPlayback(adapter, durationSec));
+  const hasFailed = useObservable(playback.state, ({ status }) => status === "failed");
+  const handleFailure = useEffectEvent(onFailure);
+
+  useEffect(() => playback.start(), [playback]);
+  useEffect(() => trackEvent(playedEvent), [playedEvent, trackEvent]);
+  useEffect(() => {
+    if (hasFailed) handleFailure();
+  }, [hasFailed]);
+  // Also on return, because the system resumes a player that it interrupted.
+  useAppStateListener(playback.pause);
+
+  return playback;
+}

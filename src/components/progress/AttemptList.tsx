@@ -1,0 +1,94 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList } from "react-native";
+
+import { useScopeDescription } from "@/src/components/practice/useScopeDescription";
+import { AppText } from "@/src/components/ui/AppText";
+import type { ArtworkName } from "@/src/components/ui/Artwork";
+import { Card } from "@/src/components/ui/Card";
+import { IconButton } from "@/src/components/ui/IconButton";
+import { ListRow } from "@/src/components/ui/ListRow";
+import { screenStyles } from "@/src/components/ui/Screen";
+import { Thumbnail } from "@/src/components/ui/Thumbnail";
+import { getResultScope, isGameResult, type Result } from "@/src/domain/progress";
+import { useDeleteResult } from "@/src/hooks/useProgress";
+import { colors } from "@/src/theme/colors";
+import { formatScore, joinDetails, joinLabels } from "@/src/utils/text";
+
+import { EmptySection } from "./EmptySection";
+
+const DATE_FORMAT: Intl.DateTimeFormatOptions = {
+  day: "numeric",
+  month: "short",
+  hour: "numeric",
+  minute: "2-digit",
+};
+
+function getResultArtwork(result: Result): ArtworkName {
+  if (!isGameResult(result)) return "quiz";
+  return result.game === "articles" ? "words" : result.game;
+}
+
+function AttemptRow({
+  result,
+  hasScopeTitle,
+}: {
+  result: Result;
+  hasScopeTitle: boolean;
+}): ReactNode {
+  const { t, i18n } = useTranslation();
+  const deleteResult = useDeleteResult();
+  const { title: scopeTitle } = useScopeDescription(getResultScope(result));
+  const title = isGameResult(result)
+    ? t(`games.names.${result.game}`)
+    : t(`progress.quizNames.${result.mode}`);
+  const date = new Date(result.playedAt).toLocaleString(i18n.language, DATE_FORMAT);
+  const isPartial = isGameResult(result) && result.isPartial;
+  return (
+    <Card>
+      <ListRow
+        title={title}
+        titleVariant="bodyBold"
+        subtitle={joinDetails([
+          hasScopeTitle && scopeTitle,
+          date,
+          isPartial && t("progress.partial"),
+        ])}
+        leading={<Thumbnail source={{ artwork: getResultArtwork(result) }} size={44} />}
+        trailing={
+          <>
+            <AppText variant="rowTitle">{formatScore(result)}</AppText>
+            <IconButton
+              icon="delete"
+              iconSize={17}
+              label={joinLabels([t("progress.deleteAttempt"), title, formatScore(result), date])}
+              color={colors.textSecondary}
+              backgroundColor={colors.background}
+              onPress={() => deleteResult(result)}
+            />
+          </>
+        }
+      />
+    </Card>
+  );
+}
+
+type Props = {
+  /** Oldest first. The list shows the newest first. */
+  results: Result[];
+  hasScopeTitles?: boolean;
+  header?: ReactElement;
+};
+
+export function AttemptList({ results, hasScopeTitles = false, header }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FlatList
+      data={results.toReversed()}
+      contentContainerStyle={screenStyles.content}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<EmptySection artwork="trophy" message={t("progress.noAttempts")} />}
+      renderItem={({ item }) => <AttemptRow result={item} hasScopeTitle={hasScopeTitles} />}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Entrance } from "@/src/components/ui/Entrance";
+import { screenStyles } from "@/src/components/ui/Screen";
+import { useLayout } from "@/src/hooks/useLayout";
+import { maxWidths, radii, spacing } from "@/src/theme/metrics";
+
+import { InputGuard } from "./InputGuard";
+
+type Props = { backgroundColor: string; actions: ReactNode; children: ReactNode };
+
+/** Slides up under a round. `children` form its message row. */
+export function BottomPanel({ backgroundColor, actions, children }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { isWide } = useLayout();
+  return (
+    <Entrance
+      from={{ y: 160, opacity: 1 }}
+      style={[styles.panel, { backgroundColor, paddingBottom: insets.bottom }]}
+    >
+      <InputGuard style={[screenStyles.column, styles.content, isWide && styles.wideContent]}>
+        <View style={[styles.message, isWide && styles.wideMessage]}>{children}</View>
+        <View style={isWide && screenStyles.fill}>{actions}</View>
+      </InputGuard>
+    </Entrance>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  content: { gap: 10, paddingVertical: 14 },
+  wideContent: {
+    maxWidth: maxWidths.wide,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.section,
+    paddingVertical: spacing.section,
+  },
+  message: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+  wideMessage: { flex: 2 },
+});

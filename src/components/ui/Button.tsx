@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { useLayout } from "@/src/hooks/useLayout";
+import { usePalette } from "@/src/hooks/usePalette";
+import { colors } from "@/src/theme/colors";
+import { spacing } from "@/src/theme/metrics";
+
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import {
+  getFilledColors,
+  NEUTRAL_COLORS,
+  type RaisedColors,
+  RaisedPressable,
+  type RaisedPressableProps,
+} from "./RaisedPressable";
+
+const DISABLED_COLORS: RaisedColors = {
+  face: colors.progressTrack,
+  border: colors.progressTrack,
+  edge: colors.border,
+  content: colors.textSecondary,
+};
+
+type Props = RaisedPressableProps & { icon?: IconName; trailingIcon?: IconName };
+
+/** The main action of a screen, in the screen's palette. */
+export function Button({ icon, trailingIcon, raisedColors, ...pressableProps }: Props): ReactNode {
+  const { scale, isCompact } = useLayout();
+  const palette = usePalette();
+  const enabledColors = raisedColors ?? getFilledColors(palette);
+  const buttonColors = pressableProps.disabled ? DISABLED_COLORS : enabledColors;
+  return (
+    <RaisedPressable
+      raisedColors={buttonColors}
+      faceStyle={[styles.face, { minHeight: (isCompact ? 46 : 52) * scale }]}
+      {...pressableProps}
+    >
+      {icon && <Icon name={icon} color={buttonColors.content} />}
+      <AppText variant="bodyBold" color={buttonColors.content} isCentered style={styles.label}>
+        {pressableProps.label}
+      </AppText>
+      {trailingIcon && <Icon name={trailingIcon} color={buttonColors.content} />}
+    </RaisedPressable>
+  );
+}
+
+export function SecondaryButton(props: Props): ReactNode {
+  return <Button raisedColors={NEUTRAL_COLORS} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  face: {
+    flexDirection: "row",
+    gap: 10,
+    paddingHorizontal: spacing.gap,
+    paddingVertical: spacing.small,
+  },
+  label: { flexShrink: 1 },
+});
