@@ -3,7 +3,8 @@ import { lanNetwork } from "lan-network";
 import { runCommand } from "@/scripts/sources/runCommand";
 import { SourceError } from "@/scripts/sources/SourceError";
 
-import { CONTENT_SERVER_PORT, startDevServer } from "./server/devServer";
+import { CONTENT_SERVER_PORT } from "./ports";
+import { startDevServer } from "./server/devServer";
 import { runExpo } from "./server/runExpo";
 
 runCommand(async () => {

@@ -3,11 +3,11 @@ import { parseArgs } from "node:util";
 import { runCommand } from "@/scripts/sources/runCommand";
 import { SourceError } from "@/scripts/sources/SourceError";
 
+import { METRO_PORT } from "./ports";
 import { assertPortAvailable } from "./server/assertPortAvailable";
 import { startDevServer } from "./server/devServer";
 import { runExpo } from "./server/runExpo";
 
-const METRO_PORT = 8081;
 const FAULT_NAMES = ["slow", "500", "refuse"];
 const SLOW_RESPONSE_DELAY_MS = 3000;
 

@@ -1,3 +1,4 @@
+import { CONTENT_SERVER_PORT } from "@/dev/ports";
 import { buildContent } from "@/scripts/content/buildContent";
 
 import { assertPortAvailable } from "./assertPortAvailable";
@@ -5,7 +6,6 @@ import { type FakeServer, startFakeServer } from "./fakeServer";
 import { createPageRoutes } from "./pageRoutes";
 import { registerRecognitionRoutes } from "./recognitionRoutes";
 
-export const CONTENT_SERVER_PORT = 4000;
 
 const SOURCE_DIRECTORY = "content";
 const OUTPUT_DIRECTORY = "dist/content";
