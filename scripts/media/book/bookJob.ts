@@ -5,6 +5,7 @@ import { createElement } from "react";
 import type { RenderJob } from "@/scripts/media/renderJob";
 import { loadDocument, renderDocument } from "@/scripts/media/templates/renderDocument";
 import { getBookPath } from "@/scripts/sources/mediaPaths";
+import { SourceError } from "@/scripts/sources/SourceError";
 import type { CourseSource, VolumeSource } from "@/scripts/sources/sourceSchemas";
 
 import { Book, FIRST_LESSON_PAGE_NUMBER } from "./Book";
@@ -22,7 +23,7 @@ function assertConsecutivePages(volume: VolumeSource): void {
   for (const [index, { number, title }] of pages.entries()) {
     const expectedNumber = FIRST_LESSON_PAGE_NUMBER + index;
     if (number !== expectedNumber) {
-      throw new Error(`page "${title}" has number ${number}, expected ${expectedNumber}`);
+      throw new SourceError([`${volume.directory}: page "${title}" has number ${number}, expected ${expectedNumber}`]);
     }
   }
 }

@@ -1,6 +1,8 @@
 import type { Page } from "@playwright/test";
 import range from "lodash/range";
 
+import { assertNoProblems } from "@/scripts/sources/SourceError";
+
 export const MAX_EXTRA_LINE_COUNT = 3;
 const MAX_SPARE_HEIGHT_MM = 20;
 const MM_PER_PIXEL = 25.4 / 96;
@@ -64,5 +66,5 @@ export function checkPageFits(fits: PageFit[], reportWarning: (message: string) 
       overflows.push(`page ${pageNumber} overflows horizontally by ${Math.ceil(excessWidthMm)} mm`);
     }
   }
-  if (overflows.length > 0) throw new Error(overflows.join("; "));
+  assertNoProblems(overflows);
 }

@@ -24,7 +24,7 @@ const PHRASE_SETTINGS: SoundtrackSettings = { leadInSec: 0, pauseSec: 0.1, bitra
 const EXERCISE_SETTINGS: SoundtrackSettings = {
   leadInSec: 0.3,
   pauseSec: 0.7,
-  bitrate: "28k",
+  bitrate: "24k",
   expectedDuration: { minSec: 15, maxSec: 45 },
 };
 

@@ -9,7 +9,7 @@ export const VIDEO_ARGUMENTS = [
   ["-vf", "scale=out_color_matrix=bt709:out_range=tv,format=yuv420p,fps=5"],
   ["-colorspace", "bt709", "-color_primaries", "bt709", "-color_trc", "bt709"],
   ["-c:v", "libx264", "-profile:v", "high", "-level:v", "3.1"],
-  ["-preset", "veryfast", "-tune", "stillimage", "-crf", "30", "-g", "100"],
+  ["-preset", "veryfast", "-tune", "stillimage", "-crf", "32", "-g", "150"],
   // On still slides, B-frames and threads double the CPU time and save no bytes.
   ["-bf", "0", "-threads", "1"],
 ].flat();

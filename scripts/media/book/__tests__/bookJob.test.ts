@@ -46,10 +46,10 @@ describe("a gap after a box and an open task", () => {
   });
 });
 
-test("prints a dictated sentence only in the answer key", () => {
+test("prints the sentence of a build question only in the answer key", () => {
   const answer = "Ich bin Mila.";
   const questions = [
-    { id: "q1", type: "build", prompt: answer, tiles: ["Mila.", "Ich", "bin"], answer },
+    { id: "q1", type: "build", prompt: "Wer bist du?", tiles: ["Mila.", "Ich", "bin"], answer },
   ];
 
   const pages = renderBook({

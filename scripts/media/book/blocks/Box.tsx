@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 
-import { MarkedText } from "@/scripts/media/templates/MarkedText";
+import { EMPTY_CELL, MarkedText } from "@/scripts/media/templates/MarkedText";
 import { Picture } from "@/scripts/media/templates/Picture";
 import type { BlockOf } from "@/scripts/sources/blockSchemas";
 
-const EMPTY_CELL = "–";
 const BOX_KINDS = {
   grammar: { label: "Grammatik", picture: "own:fips" },
   phrases: { label: "So sagst du es", picture: "own:fips-listening" },

@@ -50,14 +50,12 @@ function Question({ question }: { question: QuestionSource }): ReactElement {
       </div>
     );
   }
-  // The app may dictate the sentence. In print, that prompt would be the solution.
-  const isDictation = question.prompt.includes(question.answer);
   const orderedTiles = sortBy(question.tiles, (tile) =>
     ` ${question.answer} `.indexOf(` ${tile} `),
   );
   return (
     <div className="question">
-      <p>{isDictation ? "Ordne die Wörter." : question.prompt}</p>
+      <p>{question.prompt}</p>
       <Tiles texts={shuffleTexts(orderedTiles)} />
       <WritingLines lineCount={1} />
     </div>
