@@ -579,7 +579,7 @@ selfChecks:
         answer: Danke, gut.
       - id: a1-1-m1-q2
         type: build
-        prompt: Mein Name ist Jonas.
+        prompt: Wie heißt du?
         tiles: [Mein, Name, ist, Jonas.]
         answer: Mein Name ist Jonas.
   - statement: Ich kann zählen und mein Alter sagen.
@@ -591,7 +591,7 @@ selfChecks:
         answer: zwölf
       - id: a1-1-m1-q4
         type: build
-        prompt: Ich bin elf Jahre alt.
+        prompt: Wie alt bist du?
         tiles: [Ich, bin, elf, Jahre, alt.]
         answer: Ich bin elf Jahre alt.
   - statement: Ich kann sagen, woher ich komme und wo ich wohne.
@@ -603,7 +603,7 @@ selfChecks:
         answer: Aus Österreich.
       - id: a1-1-m1-q6
         type: build
-        prompt: Ich wohne in Berlin.
+        prompt: Wo wohnst du?
         tiles: [Ich, wohne, in, Berlin.]
         answer: Ich wohne in Berlin.
   - statement: Ich kann Farben nennen.

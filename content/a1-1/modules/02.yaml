@@ -605,7 +605,7 @@ selfChecks:
         answer: das
       - id: a1-1-m2-q2
         type: build
-        prompt: Der Bleistift ist gelb.
+        prompt: Welche Farbe hat der Bleistift?
         tiles: [Der, Bleistift, ist, gelb.]
         answer: Der Bleistift ist gelb.
   - statement: Ich kann nach Dingen fragen und antworten.
@@ -617,7 +617,7 @@ selfChecks:
         answer: Nein, das ist keine Schere.
       - id: a1-1-m2-q4
         type: build
-        prompt: Ist das ein Computer?
+        prompt: Computer oder kein Computer? Frag die Lehrerin!
         tiles: [Ist, das, ein, Computer?]
         answer: Ist das ein Computer?
   - statement: Ich kann sagen, was jemand macht.
@@ -629,7 +629,7 @@ selfChecks:
         answer: Sie schreibt.
       - id: a1-1-m2-q6
         type: build
-        prompt: Der Lehrer hört Musik.
+        prompt: Was macht der Lehrer?
         tiles: [Der, Lehrer, hört, Musik.]
         answer: Der Lehrer hört Musik.
   - statement: Ich kann im Unterricht nachfragen.
