@@ -2,10 +2,10 @@ const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
 const typescriptEslint = require("typescript-eslint");
 
-const TEST_FILES = ["**/__tests__/**", "src/testing/**", "e2e/**"];
+const TEST_FILES = ["**/__tests__/**", "dev/testing/**", "e2e/**"];
 
 const devImportRestriction = {
-  group: ["@/dev/*", "**/dev/*", "@/src/testing/*"],
+  group: ["@/dev/*", "**/dev/*"],
   message: "Only tests and benchmarks import from dev/.",
 };
 

@@ -27,6 +27,7 @@ function createAppProject(platform) {
       ...otherPatterns,
     ],
     setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/dev/testing/setup.ts"],
   };
 }
 

@@ -6,7 +6,6 @@ import { type FakeServer, startFakeServer } from "./fakeServer";
 import { createPageRoutes } from "./pageRoutes";
 import { registerRecognitionRoutes } from "./recognitionRoutes";
 
-
 const SOURCE_DIRECTORY = "content";
 const OUTPUT_DIRECTORY = "dist/content";
 

@@ -23,7 +23,9 @@ function assertConsecutivePages(volume: VolumeSource): void {
   for (const [index, { number, title }] of pages.entries()) {
     const expectedNumber = FIRST_LESSON_PAGE_NUMBER + index;
     if (number !== expectedNumber) {
-      throw new SourceError([`${volume.directory}: page "${title}" has number ${number}, expected ${expectedNumber}`]);
+      throw new SourceError([
+        `${volume.directory}: page "${title}" has number ${number}, expected ${expectedNumber}`,
+      ]);
     }
   }
 }

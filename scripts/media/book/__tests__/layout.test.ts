@@ -39,7 +39,7 @@ test("names every overflowing page with its excess", () => {
   ];
 
   expect(() => checkPageFits(fits, jest.fn())).toThrow(
-    "page 4 overflows by 7 mm; page 6 overflows horizontally by 3 mm",
+    "page 4 overflows by 7 mm\npage 6 overflows horizontally by 3 mm",
   );
 });
 
