@@ -170,6 +170,7 @@ pages:
           - [Guten Morgen!, Bis bald!]
           - [Guten Tag!, Auf Wiedersehen!]
           - [Guten Abend!, _Gute_ Nacht!]
+        lines: [Der Mann heißt _Herr_ Keller., Die Frau heißt _Frau_ Sommer.]
       - type: pictures
         instruction: Was sagst du? Schreib die Grüße.
         items:
@@ -202,7 +203,7 @@ pages:
           - { speaker: mila, text: "Hallo! Wer _bist_ du denn?" }
           - { speaker: jonas, text: "Ich _bin_ Jonas. Und wie heiß_t_ du?" }
           - { speaker: mila, text: "Ich heiß_e_ Mila. Und das ist Fips." }
-          - { speaker: jonas, text: "Wer? Der Junge da?" }
+          - { speaker: jonas, text: "Der Junge da? Oder das Mädchen?" }
           - { speaker: mila, text: "Nein, der Vogel!" }
           - { speaker: fips, text: "Piep! Herzlich willkommen!" }
       - type: box
@@ -351,7 +352,7 @@ pages:
           - "[Wo] wohnst du? – In München."
           - "[Was] ist das? – Das Telefon."
       - type: write
-        instruction: Woher kommst du? Wo wohnst du? Schreib zwei Sätze.
+        instruction: Woher kommst du? Wo wohnst du? Schreib Sätze mit Land und Stadt.
         lineCount: 1
 
   - number: 9

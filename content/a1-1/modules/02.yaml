@@ -617,7 +617,7 @@ selfChecks:
         answer: Nein, das ist keine Schere.
       - id: a1-1-m2-q4
         type: build
-        prompt: Computer oder kein Computer? Frag die Lehrerin!
+        prompt: "Die Antwort ist: Ja, ein Computer. Wie heißt die Frage?"
         tiles: [Ist, das, ein, Computer?]
         answer: Ist das ein Computer?
   - statement: Ich kann sagen, was jemand macht.

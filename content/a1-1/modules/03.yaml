@@ -185,7 +185,7 @@ pages:
       - type: match
         instruction: Hast du Geschwister? Hör zu und verbinde.
         audioExercise: a1-1-m3-geschwister
-        picture: noto:children-crossing
+        picture: noto:nest-with-eggs
         pairs:
           - { left: David, right: Ich habe einen Bruder. }
           - { left: Amira, right: Ich habe keine Geschwister. }
@@ -279,7 +279,7 @@ pages:
     title: Opa Karls Fotoalbum
     words: [oma, opa, foto, brille]
     videos: [a1-1-m3-zahlen-bis-hundert]
-    audioExercises: [a1-1-m3-das-fotoalbum, a1-1-m3-lotto-mit-oma]
+    audioExercises: [a1-1-m3-das-fotoalbum, a1-1-m3-das-zahlenspiel]
     blocks:
       - type: dialogue
         instruction: Hör zu und schreib die Zahlen.
@@ -298,8 +298,8 @@ pages:
           - [70 sieb_zig_, 80 acht_zig_, 90 neun_zig_, 100 hundert]
         lines: ["Lies von hinten: 21 _ein_undzwanzig, 72 _zwei_undsiebzig"]
       - type: choice
-        instruction: Oma Helga spielt Lotto. Welche Zahlen hörst du?
-        audioExercise: a1-1-m3-lotto-mit-oma
+        instruction: Mila und Oma Helga spielen. Welche Zahlen hörst du?
+        audioExercise: a1-1-m3-das-zahlenspiel
         items:
           - { question: Kugel eins, options: ["54", "45", "44"], answer: "45" }
           - { question: Kugel zwei, options: ["39", "30", "93"], answer: "93" }
@@ -414,8 +414,8 @@ audioExercises:
       - { speaker: opa-karl, text: "Wo ist meine Brille? Ach, das bin ja ich!" }
       - { speaker: jonas, text: "Wirklich? Wie alt bist du da?" }
       - { speaker: opa-karl, text: "Da bin ich zweiunddreißig. Das Foto ist vierzig Jahre alt." }
-  - id: a1-1-m3-lotto-mit-oma
-    title: Lotto mit Oma Helga
+  - id: a1-1-m3-das-zahlenspiel
+    title: Das Zahlenspiel
     lines:
       - { speaker: mila, text: "Achtung, Oma! Kugel eins: fünfundvierzig." }
       - { speaker: oma-helga, text: "Fünfundvierzig? Schade." }
@@ -572,7 +572,7 @@ selfChecks:
       - id: a1-1-m3-q4
         type: build
         prompt: Ist dein Hund groß?
-        tiles: ["Nein,", er, ist, nicht, groß.]
+        tiles: ["Nein,", er, ist, nicht groß.]
         answer: Nein, er ist nicht groß.
   - statement: Ich kann Erwachsene höflich fragen.
     questions:
@@ -583,7 +583,7 @@ selfChecks:
         answer: Wie heißen Sie?
       - id: a1-1-m3-q6
         type: build
-        prompt: Ist der Mann der Vater von Mila? Frag höflich!
+        prompt: Da kommt ein Mann, vielleicht Milas Vater. Frag höflich!
         tiles: [Sind, Sie, Milas, Vater?]
         answer: Sind Sie Milas Vater?
   - statement: Ich kann die Zahlen bis 100 verstehen.

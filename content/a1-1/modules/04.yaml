@@ -144,12 +144,12 @@ words:
 pages:
   - number: 22
     title: Spielst du gern Fußball?
-    words: [fussball, basketball, tennis, schwimmen]
+    words: [fussball, basketball, tennis, schach, schwimmen]
     videos: [a1-1-m4-gern]
     audioExercises: [a1-1-m4-ball-im-wasser, a1-1-m4-sportumfrage]
     blocks:
       - type: dialogue
-        instruction: Im Freibad. Hör zu und ergänze.
+        instruction: Hör zu und ergänze.
         audioExercise: a1-1-m4-ball-im-wasser
         lines:
           - { speaker: mila, text: "Spielst du _gern_ Fußball?" }
@@ -163,7 +163,7 @@ pages:
         title: gern und nicht gern
         lines:
           - Ich schwimme _gern_.
-          - Ich spiele _gern_ Tennis.
+          - Ich spiele _gern_ Schach.
           - Ich spiele _nicht gern_ Fußball.
           - Was machst du _gern_?
       - type: trueFalse
@@ -302,7 +302,7 @@ pages:
 
   - number: 26
     title: Ein Wochenende mit Regen
-    words: [kamera, film, schach, puzzle, computerspiel]
+    words: [kamera, film, puzzle, computerspiel]
     videos: [a1-1-m4-verb-auf-position-zwei]
     audioExercises: [a1-1-m4-jonas-filmt]
     blocks:
@@ -366,7 +366,7 @@ audioExercises:
     title: Die Sportumfrage
     lines:
       - { speaker: jonas, text: "David, was machst du gern?" }
-      - { speaker: david, text: "Ich spiele gern Basketball. Und du, Amira? Schwimmst du gern?" }
+      - { speaker: david, text: "Ich spiele gern Schach und Basketball. Und du, Amira? Schwimmst du gern?" }
       - { speaker: amira, text: "Nein, ich schwimme nicht gern. Das ist so kalt! Herr Keller, spielen Sie gern Tennis?" }
       - { speaker: herr-keller, text: "Nein, der Ball ist so klein und so schnell. Ich wandere gern!" }
   - id: a1-1-m4-die-probe
@@ -534,7 +534,7 @@ selfChecks:
       - id: a1-1-m4-q2
         type: build
         prompt: Schwimmst du gern?
-        tiles: ["Nein,", ich, schwimme, nicht, gern.]
+        tiles: ["Nein,", ich, schwimme, nicht gern.]
         answer: Nein, ich schwimme nicht gern.
   - statement: Ich kann über die Hobbys von anderen sprechen.
     questions:
@@ -565,5 +565,5 @@ selfChecks:
       - id: a1-1-m4-q7
         type: choice
         prompt: Hast du am Sonntag Zeit?
-        options: ["Ja, das geht.", "Danke, gut.", "Nein, das ist Tennis."]
+        options: ["Ja, das geht.", "Danke, gut.", "Nein, das ist Paul."]
         answer: Ja, das geht.

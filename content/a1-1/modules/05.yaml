@@ -209,7 +209,7 @@ pages:
         paragraphs:
           - Ich _mag_ Käse, du _magst_ Brot,
           - Milas Apfel, der ist rot.
-          - David _mag_ nur Schokolade,
+          - Lena _mag_ nur Schokolade,
           - und wir _mögen_ Marmelade.
           - Fips _mag_ Krümel, das ist klar.
           - Tauschen wir? Ja, wunderbar!
@@ -506,19 +506,19 @@ videos:
         heading: Magst du …?
         steps:
           - { speaker: mila, say: "David, magst du Schokolade?", text: "David, _magst_ du Schokolade?" }
-          - { speaker: david, say: Was für eine Frage! Ich liebe Schokolade!, text: Ich liebe Schokolade! }
+          - { speaker: david, say: "Ja, natürlich! Ich liebe Schokolade!", text: Ich liebe Schokolade! }
       - layout: mascot
         pose: listening
         steps:
           - { say: Und du? Was magst du?, text: Ich _mag_ … }
   - id: a1-1-m5-ich-moechte
-    title: Ich möchte …, bitte
+    title: Was möchtest du?
     scenes:
       - layout: cards
         heading: mögen oder möchten?
         steps:
-          - { say: Mila mag Pizza. Das ist immer so., text: "Immer: Sie _mag_ Pizza.", picture: noto:pizza }
-          - { say: Aber jetzt möchte sie Salat., text: "Jetzt: Sie _möchte_ Salat.", picture: noto:green-salad }
+          - { say: Mila mag Pizza. Das ist immer so., text: "Sie _mag_ Pizza.", picture: noto:pizza }
+          - { say: Aber jetzt möchte sie Salat., text: "Sie _möchte_ jetzt Salat.", picture: noto:green-salad }
       - layout: dialogue
         heading: In der Mensa
         steps:
@@ -537,9 +537,9 @@ videos:
       - layout: mascot
         pose: listening
         steps:
-          - { say: Und was möchtest du heute? Reis oder Nudeln?, text: "Ich _möchte_ …, bitte." }
+          - { say: Und was möchtest du heute? Reis oder Nudeln?, text: Ich _möchte_ … }
   - id: a1-1-m5-hunger-und-durst
-    title: Ich habe Hunger und Durst
+    title: Hunger und Durst
     scenes:
       - layout: mascot
         pose: listening
@@ -599,8 +599,8 @@ selfChecks:
       - id: a1-1-m5-q6
         type: build
         prompt: Habt ihr Hunger?
-        tiles: ["Nein,", wir, haben, nur, Durst.]
-        answer: Nein, wir haben nur Durst.
+        tiles: ["Nein,", wir, haben, Durst.]
+        answer: Nein, wir haben Durst.
   - statement: Ich kann mit „ja“, „nein“ und „doch“ antworten.
     questions:
       - id: a1-1-m5-q7

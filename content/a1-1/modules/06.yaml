@@ -162,10 +162,10 @@ pages:
     audioExercises: [a1-1-m6-tiere-zaehlen]
     blocks:
       - type: text
-        instruction: Lies und unterstreiche die Tiere im Plural.
-        title: Ein Bauernhof voller Tiere
+        instruction: Lies und unterstreiche die Tiere.
+        title: Omas Bauernhof
         paragraphs:
-          - Am Samstag besuchen Mila und Amira Oma Helga. Amira liebt die Pferde. Im Teich schwimmen Fische und im Stall wohnen Kaninchen.
+          - Mila und Amira besuchen Oma Helga. Amira liebt die Pferde. Im Teich schwimmen Fische und im Stall wohnen Kaninchen.
           - Oma hat auch zwei Katzen. Sie sind leider sehr faul. Das finden die Mäuse prima!
       - type: box
         kind: grammar
@@ -260,13 +260,13 @@ pages:
         lines:
           - { speaker: jonas, text: "Hier gibt es einen Dieb!" }
           - { speaker: mila, text: "Was suchst du denn?" }
-          - { speaker: jonas, text: "{der:Den} [Apfel] und {die:die} [Kamera]." }
-          - { speaker: mila, text: "Siehst du {der:den} Baum da?" }
+          - { speaker: jonas, text: "{der:Den} Apfel und {die:die} [Kamera]." }
+          - { speaker: mila, text: "Siehst du {der:den} [Baum] da?" }
           - { speaker: jonas, text: "Ja. Oh, da sitzt ein [Affe]!" }
           - { speaker: mila, text: "Bitte lachen! Er macht ein Foto." }
       - type: box
         kind: grammar
-        title: "Akkusativ: den, die, das"
+        title: Der Akkusativ
         columns: [Da ist …, Ich sehe …]
         rows:
           - ["{der:der} Tiger", "{der:den} Tiger"]
@@ -522,7 +522,7 @@ videos:
           - { say: "Richtig: Ich sehe den Tiger.", text: "Ich sehe {der:den} Tiger.", picture: noto:tiger }
           - { say: Und der Tiger sieht den Vogel. Tschüss!, text: "Er sieht {der:den} Vogel!", picture: noto:tiger-face }
   - id: a1-1-m6-tiere-beschreiben
-    title: So beschreibst du ein Tier
+    title: Tiere beschreiben
     scenes:
       - layout: mascot
         pose: puzzled

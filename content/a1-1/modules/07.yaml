@@ -234,7 +234,7 @@ pages:
           - { prompt: Machst du Popcorn?, answer: Kannst du Popcorn machen? }
       - type: speak
         instruction: Ladet euch ein. Sagt zu oder sagt ab.
-        bubbles: [Kannst du um fünf Uhr kommen?, "Ja, ich komme gern!", Und du?, "Tut mir leid, ich kann nicht."]
+        bubbles: [Kannst du um fünf Uhr kommen?, "Tut mir leid, da kann ich nicht.", Kannst du vielleicht um sechs Uhr?, "Ja, danke! Ich komme gern."]
 
   - number: 42
     title: Im Spielzeugladen
@@ -298,7 +298,7 @@ pages:
         instruction: Lies die Geschichte. Was ist der Schatz?
         title: Die Schatzsuche
         paragraphs:
-          - "Um vier Uhr möchten die Piraten Kuchen essen. Aber der Tisch ist leer! „Bruno!“, ruft Jonas. Aber der Hund schläft. Da findet Amira einen Zettel: „Könnt ihr den Schatz finden? Sucht die Bonbons!“ Mila sieht ein Bonbon im Flur und noch ein Bonbon im Bad. Dort steht eine Kiste. David öffnet die Kiste: Da ist der Kuchen!"
+          - "Um vier Uhr möchten die Piraten Kuchen essen. Aber der Tisch ist leer! „Bruno!“, ruft Jonas. Nein, der Hund schläft. Da findet Amira einen Zettel: „Könnt ihr den Schatz finden? Sucht die Bonbons!“ Mila sieht ein Bonbon im Flur und noch ein Bonbon im Bad. Dort steht eine Kiste. David öffnet die Kiste: Da ist der Kuchen!"
       - type: sequence
         instruction: Was passiert zuerst? Nummeriere.
         items:
@@ -430,7 +430,7 @@ audioExercises:
     title: Die Überraschung
     lines:
       - { speaker: mila, text: "Jonas, es klingelt! Sind wir so laut?" }
-      - { speaker: jonas, text: "Opa Karl! Aber dein Auto ist kaputt!" }
+      - { speaker: jonas, text: "Opa Karl! Aber dein Auto ist doch kaputt!" }
       - { speaker: opa-karl, text: "Es gibt ja auch Züge. Alles Gute zum Geburtstag!" }
       - { speaker: jonas, text: "Danke! Oh, Blumen?" }
       - { speaker: opa-karl, text: "Die Blumen sind für deine Mama. Dein Geschenk kommt im August: Wir fahren zusammen Boot!" }
