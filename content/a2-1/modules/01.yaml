@@ -238,7 +238,7 @@ pages:
 
   - number: 6
     title: Mit der Bahn oder zu Fuß?
-    words: [strassenbahn, haltestelle, park, rad-fahren, verboten]
+    words: [strassenbahn, haltestelle, rad-fahren, verboten]
     videos: [a2-1-m1-mit-dem-bus]
     audioExercises: [a2-1-m1-schild-im-park, a2-1-m1-in-der-strassenbahn]
     blocks:
@@ -272,7 +272,7 @@ pages:
         items:
           - { picture: noto:automobile, caption: "mit [dem] Auto" }
           - { picture: noto:tram-car, caption: "mit [der] Bahn" }
-          - { picture: noto:people-holding-hands, caption: "mit [den] Eltern" }
+          - { picture: noto:people-holding-hands, caption: "mit [den] Kindern" }
           - { picture: noto:bus, caption: "mit [dem] Bus" }
       - type: speak
         instruction: Macht eine Umfrage in der Klasse.
@@ -280,7 +280,7 @@ pages:
 
   - number: 7
     title: Das Rätsel am Marktplatz
-    words: [kirche, museum, bibliothek, brunnen]
+    words: [kirche, museum, bibliothek, brunnen, park]
     videos: [a2-1-m1-neben-vor-hinter]
     audioExercises: [a2-1-m1-wo-ist-der-loewe]
     blocks:
@@ -289,7 +289,7 @@ pages:
         style: letter
         title: Zettel Nummer zwei
         paragraphs:
-          - Vor der Kirche seht ihr einen Brunnen. Links neben der Kirche ist das Museum, rechts die Bibliothek. Hier am Marktplatz wohne ich mit meinen drei Brüdern. Wir sind stark, aber wir haben nie Hunger, denn wir sind aus Stein. Unser Onkel im Zoo brüllt laut. Sucht zwischen meinen Zähnen!
+          - Vor der Kirche seht ihr einen Brunnen. Links neben der Kirche ist das Museum, rechts die Bibliothek. Hinter dem Museum beginnt der Park. Hier am Marktplatz wohne ich mit meinen drei Brüdern. Wir sind stark, aber wir haben nie Hunger, denn wir sind aus Stein. Unser Onkel im Zoo brüllt laut. Sucht zwischen meinen Zähnen!
       - type: box
         kind: grammar
         title: Wo? + Dativ
@@ -348,7 +348,7 @@ pages:
           - { statement: Herr Lorenz arbeitet im Kino., isTrue: true }
           - { statement: Das Popcorn kostet zwei Euro., isTrue: false }
       - type: gaps
-        instruction: Ergänze den Artikel im Dativ.
+        instruction: Nach dem Film. Ergänze dem, der oder den.
         items:
           - Um zwei Uhr kommt die Klasse aus [dem] Kino.
           - Herr Lorenz spricht noch lange mit [den] Kindern.

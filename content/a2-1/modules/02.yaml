@@ -266,7 +266,7 @@ pages:
           - [_be_suchen, hat besucht]
           - [_ver_gessen, hat vergessen]
           - [prob_ieren_, hat probiert]
-        lines: ["Kein ge-: _be-, ent-, er-, ver-, -ieren_"]
+        lines: ["Auch ohne ge-: _ent_decken, _er_zählen", "Mit _sein_: passieren, einschlafen"]
       - type: write
         instruction: Was erzählt der Esel? Schreib drei Sätze im Perfekt.
         example: Ich bin früh aufgestanden. Dann …
@@ -478,7 +478,7 @@ videos:
         steps:
           - { say: Und was habe ich heute gemacht? Ich habe gesungen!, text: Ich habe ges_u_ngen!, picture: noto:musical-notes }
   - id: a2-1-m2-aufgestanden-besucht
-    title: aufgestanden, besucht, passiert
+    title: aufgestanden, besucht
     scenes:
       - layout: mascot
         pose: puzzled

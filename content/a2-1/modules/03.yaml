@@ -8,7 +8,7 @@ guests:
   - { id: herr-keita, name: Herr Keita, voice: elderlyMan, picture: noto:man-dark-skin-tone }
   - { id: verkaeuferin, name: Verkäuferin, voice: woman, picture: noto:woman-office-worker-light-skin-tone }
   - { id: ansage, name: Ansage, voice: woman, picture: noto:loudspeaker }
-  - { id: nele, name: Nele, voice: girl, picture: noto:girl-light-skin-tone }
+  - { id: nele, name: Nele, voice: girl, picture: noto:child-medium-light-skin-tone }
 
 words:
   - id: zug
@@ -292,7 +292,7 @@ pages:
           - { speaker: david, text: "_In die_ Schweiz, _nach_ Basel. Und du?" }
           - { speaker: nele, text: "_In die_ Berge, zu meiner Tante. Sie rettet dort Menschen mit dem Hubschrauber." }
           - { speaker: david, text: "Toll! Darfst du mitfliegen?" }
-          - { speaker: nele, text: "Bloß nicht! Mir wird schon in der U-Bahn schlecht." }
+          - { speaker: nele, text: "Bloß nicht! Schon in der U-Bahn wird mir schlecht." }
       - type: box
         kind: grammar
         title: Wohin?

@@ -184,7 +184,7 @@ pages:
           - { left: die Schokolade, right: in die Dose }
           - { left: das Handtuch, right: an den Baum }
       - type: gaps
-        instruction: Wo oder wohin? Ergänze den Artikel.
+        instruction: Wo oder wohin? Ergänze das, dem, den oder der.
         items:
           - Mila springt in [den] See.
           - Amira liest auf [der] Wiese.
@@ -263,7 +263,7 @@ pages:
           - { statement: Der Schatten hat vier Beine., isTrue: true }
           - { statement: Die Mädchen laufen in den Wald., isTrue: false }
       - type: pictures
-        instruction: Wo sind sie in der Nacht? Ergänze den Artikel.
+        instruction: Wo sind sie in der Nacht? Ergänze dem, der oder den.
         items:
           - { picture: noto:crescent-moon, caption: "hinter [der] Wolke" }
           - { picture: noto:mushroom, caption: "unter [den] Bäumen" }

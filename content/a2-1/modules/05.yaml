@@ -209,7 +209,8 @@ pages:
           - [jung, _am_ jüng_sten_]
           - [alt, _am_ ält_esten_]
           - [groß, _am_ größ_ten_]
-          - ["hoch, höher", _am_ höch_sten_]
+          - [hoch, _am_ höch_sten_]
+        lines: ["Achtung: hoch, _höher_ als"]
       - type: gaps
         instruction: Vergleiche die drei Gebäude. Ergänze.
         items:
@@ -440,8 +441,8 @@ videos:
       - layout: sentences
         heading: als oder wie?
         steps:
-          - { say: "Bei einem Unterschied sagst du: Der Hai ist größer als der Krebs.", tiles: [Er, ist, größer, _als_, der Krebs.], picture: noto:shark }
-          - { say: "Ohne Unterschied sagst du: Der Delfin ist so groß wie der Hai.", tiles: [Er, ist, _so_, groß, _wie_, der Hai.], picture: noto:dolphin }
+          - { say: "Bei einem Unterschied sagst du: Der Hai ist größer als der Krebs.", tiles: [Der Hai, ist, größer, _als_, der Krebs.], picture: noto:shark }
+          - { say: "Ohne Unterschied sagst du: Der Delfin ist so groß wie der Hai.", tiles: [Der Delfin, ist, _so_, groß, _wie_, der Hai.], picture: noto:dolphin }
       - layout: mascot
         pose: celebrating
         steps:
@@ -455,7 +456,7 @@ videos:
       - layout: cards
         heading: Wer schwimmt am schnellsten?
         steps:
-          - { say: Der Pinguin schwimmt schnell., text: schnell, picture: noto:penguin }
+          - { say: Der Fisch schwimmt schnell., text: schnell, picture: noto:fish }
           - { say: Der Seehund schwimmt schneller., text: schnell_er_, picture: noto:seal }
           - { say: Aber der Delfin schwimmt am schnellsten. Das ist der Superlativ., text: _am_ schnell_sten_, picture: noto:dolphin }
       - layout: table

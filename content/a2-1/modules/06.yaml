@@ -151,7 +151,7 @@ words:
 pages:
   - number: 34
     title: Servus in Wien!
-    words: [restaurant, speisekarte, begruessen, hungrig, vegetarisch]
+    words: [restaurant, speisekarte, begruessen, vegetarisch]
     videos: [a2-1-m6-ich-haette-gern]
     audioExercises: [a2-1-m6-die-tageskarte, a2-1-m6-die-bestellung]
     blocks:
@@ -277,14 +277,14 @@ pages:
 
   - number: 37
     title: Wer war an der Torte?
-    words: [torte, loeffel, glas, haehnchen]
+    words: [torte, loeffel, glas, haehnchen, hungrig]
     videos: [a2-1-m6-etwas-nichts]
     audioExercises: [a2-1-m6-die-spur]
     blocks:
       - type: text
         instruction: Lies. Welche Spuren gibt es?
         paragraphs:
-          - Tante Nadia hat eine Sachertorte gebacken. Aber am Morgen stimmt etwas nicht. Jemand hat in der Nacht drei Stücke gegessen! Neben dem Kühlschrank liegt ein Löffel, und auf dem Tisch steht ein Glas mit einem Rest Milch. Sonst fehlt nichts, auch das Hähnchen ist noch da.
+          - Tante Nadia hat eine Sachertorte gebacken. Aber am Morgen stimmt etwas nicht. Jemand war hungrig und hat drei Stücke gegessen! Neben dem Kühlschrank liegt ein Löffel, und auf dem Tisch steht ein Glas mit einem Rest Milch. Sonst fehlt nichts, auch das Hähnchen ist noch da.
           - Natürlich hat niemand etwas gehört. Mila holt ihren Notizblock und schreibt alles auf.
       - type: box
         kind: grammar
@@ -330,10 +330,10 @@ pages:
         instruction: Was kostet das? Was gibt Onkel Omar? Hör zu und ergänze.
         audioExercise: a2-1-m6-zahlen-bitte
         items:
-          - { picture: noto:hamburger, caption: "[9] Euro" }
-          - { picture: noto:pretzel, caption: "[3] Euro" }
-          - { picture: noto:receipt, caption: "zusammen [18] Euro" }
-          - { picture: noto:euro-banknote, caption: "Er gibt [20] Euro." }
+          - { picture: noto:hamburger, caption: "[8] €" }
+          - { picture: noto:pretzel, caption: "[3] €" }
+          - { picture: noto:receipt, caption: "zusammen [17] €" }
+          - { picture: noto:euro-banknote, caption: "Er gibt [20] €." }
       - type: sequence
         instruction: Am Nachbartisch. Ordne das Gespräch.
         items:
@@ -425,7 +425,7 @@ audioExercises:
     title: Zahlen, bitte!
     lines:
       - { speaker: onkel-omar, text: "Entschuldigung, könnten Sie uns bitte die Rechnung bringen?" }
-      - { speaker: kellnerin, text: "Gern. Ein Hamburger für neun Euro, eine Brezel für drei Euro und zwei Limonaden. Das macht zusammen achtzehn Euro. Und Sie hatten gar nichts? Wir haben auch Torte!" }
+      - { speaker: kellnerin, text: "Gern. Ein Hamburger für acht Euro, eine Brezel für drei Euro und zwei Limonaden. Das macht zusammen siebzehn Euro. Und Sie hatten gar nichts? Wir haben auch Torte!" }
       - { speaker: onkel-omar, text: "Nein danke, bitte keine Torte! Hier sind zwanzig Euro. Stimmt so." }
       - { speaker: mila, text: "Vielen Dank für die Einladung! Könnten wir jetzt noch einmal mit dem Riesenrad fahren?" }
   - id: a2-1-m6-ein-tisch-fuer-samstag
