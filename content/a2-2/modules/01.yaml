@@ -170,6 +170,7 @@ pages:
           - Warum ärgert ihr [euch]?
           - Schnell, wir müssen [uns] beeilen!
           - Die Jungen wundern [sich].
+          - Bitte setzen Sie [sich]!
       - type: box
         kind: grammar
         title: sich freuen
@@ -222,12 +223,12 @@ pages:
           - [Sie, vertragen _sich_.]
       - type: write
         instruction: Mit wem hast du manchmal Streit? Warum? Schreib zwei Sätze.
-        picture: own:streit
+        picture: noto:cloud-with-lightning
         example: Mein Bruder und ich streiten uns, weil er nie aufräumt.
 
   - number: 6
     title: Oma Helga weiß Rat
-    words: [hilfe, angst, idee, nachdenken]
+    words: [hilfe, angst, idee, nachdenken, ueberrascht]
     videos: [a2-2-m1-du-solltest]
     audioExercises: [a2-2-m1-omas-geschichte]
     blocks:
@@ -237,7 +238,8 @@ pages:
           - { speaker: mila, text: "Oma, ich brauche deine Hilfe. Amira redet nicht mehr mit mir." }
           - { speaker: oma-helga, text: "Du _solltest_ dich bei ihr entschuldigen." }
           - { speaker: mila, text: "Ich habe aber Angst, dass sie mir gar nicht zuhört." }
-          - { speaker: oma-helga, text: "Lass mich nachdenken. Ich habe eine Idee! Setz dich mal." }
+          - { speaker: oma-helga, text: "Lass mich nachdenken. Ich habe eine Idee! Ich habe nämlich auch mal gelogen." }
+          - { speaker: mila, text: "Du? Jetzt bin ich aber überrascht!" }
       - type: box
         kind: grammar
         title: Einen Rat geben
@@ -291,7 +293,7 @@ pages:
         picture: noto:sun-behind-rain-cloud
         pairs:
           - { left: David, right: backt Kekse. }
-          - { left: Jonas, right: ruft seinen Opa an. }
+          - { left: Jonas, right: telefoniert. }
           - { left: Mila, right: sieht sich Fotos an. }
           - { left: Frau Sommer, right: fährt an den Fluss. }
       - type: sentences
@@ -303,7 +305,7 @@ pages:
 
   - number: 8
     title: Ein Paket für Amira
-    words: [paket, brief, freundschaft, frieden, ueberrascht]
+    words: [paket, brief, freundschaft, frieden]
     audioExercises: [a2-2-m1-amira-packt-aus, a2-2-m1-das-ist-max]
     blocks:
       - type: text
@@ -338,7 +340,7 @@ pages:
           - { question: Max ist, options: [ein Junge., ein Hund., ein Pferd.], answer: ein Pferd. }
       - type: write
         instruction: Jonas hat das Geheimnis weitererzählt. Schreib seine Entschuldigung.
-        picture: noto:love-letter
+        picture: noto:fountain-pen
         example: Liebe Amira, es tut mir leid, dass …
 
   - number: 9
@@ -528,7 +530,7 @@ selfChecks:
         prompt: Wie geht es deinem Bruder?
         tiles: [Er, fühlt, sich, gut.]
         answer: Er fühlt sich gut.
-  - statement: Ich kann mich entschuldigen und einen Streit beenden.
+  - statement: Ich kann mich entschuldigen.
     questions:
       - id: a2-2-m1-q3
         type: choice

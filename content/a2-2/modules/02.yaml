@@ -172,7 +172,7 @@ pages:
       - type: match
         instruction: Wer übernimmt welches Thema? Hör zu und verbinde.
         audioExercise: a2-2-m2-die-redaktion
-        picture: noto:studio-microphone
+        picture: noto:control-knobs
         pairs:
           - { left: Amira, right: Bücher }
           - { left: David, right: Technik }
@@ -214,7 +214,8 @@ pages:
           - "[Worauf] wartest du? – Auf den Bus."
           - "[Woran] denkst du? – An die Ferien."
           - Mode? [Dafür] interessiere ich mich.
-          - Die Technik? David kümmert sich [darum].
+          - Der Test? [Daran] denke ich nicht gern.
+          - "[Worum] geht es? – Um ein Video."
       - type: box
         kind: grammar
         title: Nach Sachen fragen
@@ -262,7 +263,7 @@ pages:
       - type: sentences
         instruction: Frag höflicher. Beginne mit „Weißt du, …“.
         items:
-          - { prompt: "Wo steht der Drucker?", answer: "Weißt du, wo der Drucker steht?" }
+          - { prompt: "Warum ist der Drucker so laut?", answer: "Weißt du, warum der Drucker so laut ist?" }
           - { prompt: "Wie speichert man ein Foto?", answer: "Weißt du, wie man ein Foto speichert?" }
           - { prompt: "Wer hat das Video gelöscht?", answer: "Weißt du, wer das Video gelöscht hat?" }
 
@@ -274,7 +275,7 @@ pages:
     blocks:
       - type: text
         style: letter
-        instruction: Jonas hat eine E-Mail. Was ist komisch?
+        instruction: Lies die E-Mail. Was ist hier komisch?
         title: Herzlichen Glückwunsch!!!
         paragraphs:
           - Liebe Frau Jonas, wir schenken Ihnen drei Laptops und tausend Kilo Nudeln! Klicken Sie sofort hier und laden Sie unser Programm herunter. Wir brauchen nur noch Ihr Passwort. Sie haben fünf Minuten Zeit!

@@ -154,7 +154,7 @@ words:
 pages:
   - number: 16
     title: Die neue Trainerin
-    words: [trainerin, mannschaft, stoppuhr, trainieren, boxen]
+    words: [trainerin, mannschaft, trainieren, boxen]
     videos: [a2-2-m3-der-neue-helm]
     audioExercises: [a2-2-m3-der-trainingsplan]
     blocks:
@@ -164,7 +164,7 @@ pages:
           - In drei Wochen beginnt das groß_e_ Turnier. Letztes Jahr hat die Mannschaft von Herrn Keller alles verloren, sogar den Ball. Deshalb hilft ihm jetzt Frau Brandt. Die neu_e_ Trainerin hat früher geboxt. Die alt_e_ Stoppuhr hängt immer um ihren Hals, auch beim Mittagessen.
       - type: box
         kind: grammar
-        title: Adjektive nach der, die, das
+        title: Nach der, die, das
         rows:
           - ["{der:der}", neu_e_, Helm]
           - ["{die:die}", neu_e_, Trainerin]
@@ -230,7 +230,7 @@ pages:
 
   - number: 18
     title: Auf die Plätze, fertig, los!
-    words: [werfen, springen, rudern, ziel]
+    words: [werfen, springen, rudern, ziel, stoppuhr]
     videos: [a2-2-m3-einen-grossen-pokal]
     audioExercises: [a2-2-m3-das-rennen, a2-2-m3-paul-wird-gesucht]
     blocks:
@@ -238,7 +238,7 @@ pages:
         instruction: Lies. Wer macht welchen Sport?
         title: Der erste Tag
         paragraphs:
-          - Die Schule am Park hat einen gut_en_ Start. David wirft den klein_en_ Ball 41 Meter weit. Amira nimmt einen lang_en_ Anlauf und springt fast so gut wie ihr Lieblingspferd. Aber auch die Waldschule hat eine stark_e_ Mannschaft. Am Nachmittag rudern Mila und Jonas. Das Ziel ist die alte Brücke.
+          - Die Schule am Park hat einen gut_en_ Start. David wirft den klein_en_ Ball 41 Meter weit. Amira nimmt einen lang_en_ Anlauf und springt fast so gut wie ihr Lieblingspferd. Aber auch die Waldschule hat eine stark_e_ Mannschaft. Am Nachmittag rudern Mila und Jonas. Im Ziel wartet Frau Brandt mit der Stoppuhr.
       - type: box
         kind: grammar
         title: "Akkusativ: Ich sehe …"
@@ -308,7 +308,7 @@ pages:
     blocks:
       - type: text
         instruction: Lies den Bericht aus der Zeitung. Unterstreiche das Ergebnis.
-        picture: noto:trophy
+        picture: own:zeitung
         title: Ein faires Finale
         paragraphs:
           - Die Waldschule hat das spannende Finale mit 3:2 gewonnen und nimmt den goldenen Pokal mit nach Hause. Das letzte Tor ist zehn Sekunden vor Schluss gefallen. Den größten Applaus hat trotzdem Mila Berger (13) bekommen. „Das Ergebnis ist mir egal“, sagt Trainerin Brandt. „Ich habe eine wunderbare Mannschaft.“
@@ -320,7 +320,7 @@ pages:
           - Sie schenkt Mila ihre [Medaille].
           - Im Sommer wollen die beiden zusammen [trainieren].
       - type: write
-        instruction: Berichte über ein Spiel aus deiner Schule.
+        instruction: Berichte selbst über ein Spiel.
         example: Am Freitag haben wir …
         lineCount: 4
       - type: box

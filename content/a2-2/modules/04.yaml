@@ -179,7 +179,7 @@ pages:
       - type: trueFalse
         instruction: Leopolds Schwester geht zur Hexe. Hör zu und kreuze an.
         audioExercise: a2-2-m4-die-hexe-erzaehlt
-        picture: own:hexe
+        picture: noto:crystal-ball
         items:
           - { statement: Die Hexe war hundert Nächte wach., isTrue: true }
           - { statement: Sie hat ihr Zauberbuch verloren., isTrue: false }
@@ -216,6 +216,7 @@ pages:
         items:
           - nehmen – sie [nahm]
           - rufen – sie [rief]
+          - schneiden – sie [schnitt]
           - geben – sie [gab]
           - finden – er [fand]
           - bringen – er [brachte]
@@ -228,7 +229,6 @@ pages:
           - [gehen, _ging_, _gingen_]
           - [sehen, _sah_, _sahen_]
           - [sitzen, _saß_, _saßen_]
-          - [lesen, _las_, _lasen_]
       - type: sequence
         instruction: Was passierte bei der Fee? Hör zu und nummeriere.
         audioExercise: a2-2-m4-bei-der-fee
@@ -263,11 +263,11 @@ pages:
           - ["in {der:dem} / {der:einem} kalt_en_ Keller", "mit {die:der} / {die:einer} hell_en_ Lampe"]
           - ["vor {das:dem} / {das:einem} alt_en_ Schloss", bei den dick_en_ Spinnen]
       - type: pictures
-        instruction: Wo schläft das Gespenst? Ergänze das Adjektiv.
+        instruction: "Wo schläft das Gespenst? Ergänze der Reihe nach: blau, weich, rot."
         items:
-          - { picture: noto:luggage, caption: "groß: in einem [großen] Koffer" }
-          - { picture: noto:couch-and-lamp, caption: "weich: auf dem [weichen] Sofa" }
-          - { picture: noto:drum, caption: "rund: in einer [runden] Trommel" }
+          - { picture: noto:luggage, caption: "im [blauen] Koffer" }
+          - { picture: noto:bed, caption: "im [weichen] Bett" }
+          - { picture: noto:drum, caption: "in der [roten] Trommel" }
       - type: choice
         instruction: Wie endet das Märchen? Hör zu und kreuze an.
         audioExercise: a2-2-m4-das-schlaflied
@@ -291,7 +291,7 @@ pages:
       - type: gaps
         instruction: Frau Sommer macht David Mut. Hör zu und ergänze.
         audioExercise: a2-2-m4-frau-sommers-trick
-        picture: noto:ghost
+        picture: noto:musical-notes
         items:
           - Als Frau Sommer [zwölf] war, hatte sie ihr erstes Konzert.
           - Vor Angst vergaß sie ihre [Geige] im Bus.
@@ -328,7 +328,7 @@ pages:
           - Es beginnt um [sieben] Uhr.
       - type: text
         instruction: Lies den Bericht. Was weiß die Zeitung nicht?
-        picture: noto:rose
+        picture: noto:ghost
         title: Ein großer Abend in der Schule am Park
         paragraphs:
           - Am Freitag zeigte die Theatergruppe das Märchen „Der laute Prinz“. Es gab keinen freien Platz mehr. Als David Keita in einem weißen Tuch auf die Bühne kam, zitterte er von Kopf bis Fuß. So echt hat noch niemand ein ängstliches Gespenst gespielt! Die Zuschauer klatschten zehn Minuten lang, und jemand warf eine Rose.
@@ -340,7 +340,7 @@ pages:
           - { statement: Die Rose war von seinem Vater., isTrue: true }
           - { statement: Nächstes Jahr möchte er wieder mitspielen., isTrue: true }
       - type: write
-        instruction: Schreib ein kurzes Märchen mit einer Rose.
+        instruction: Schreib selbst ein kurzes Märchen.
         lineCount: 4
       - type: box
         kind: phrases

@@ -177,7 +177,7 @@ pages:
 
   - number: 29
     title: Was könnten wir tun?
-    words: [erde, eisbaer, strom, sparen]
+    words: [erde, eisbaer, strom, papier, sparen]
     videos: [a2-2-m5-wir-koennten]
     audioExercises: [a2-2-m5-amiras-referat, a2-2-m5-die-abstimmung]
     blocks:
@@ -194,7 +194,7 @@ pages:
         lines:
           - { speaker: amira, text: "Was _könnten_ wir für die Erde tun?" }
           - { speaker: mila, text: "Wir _könnten_ mit dem Rad kommen." }
-          - { speaker: david, text: "Ich _würde_ Strom sparen." }
+          - { speaker: david, text: "Ich _würde_ Strom und Papier sparen." }
           - { speaker: jonas, text: "Ich _würde_ erst um zehn anfangen. Dann brauchen wir kein Licht!" }
           - { speaker: amira, text: "Netter Versuch, Jonas." }
       - type: box
@@ -220,13 +220,13 @@ pages:
 
   - number: 30
     title: Die Reise einer Flasche
-    words: [flasche, lastwagen, fabrik, papier, recyceln]
+    words: [flasche, lastwagen, fabrik, recyceln]
     videos: [a2-2-m5-papier-wird-recycelt]
     audioExercises: [a2-2-m5-in-der-papierfabrik]
     blocks:
       - type: text
         instruction: Eine Flasche erzählt. Lies und unterstreiche ihre Stationen.
-        picture: own:flasche
+        picture: noto:jar
         paragraphs:
           - Gestern war ich noch voll Olivenöl, heute liege ich im Container. Gleich _wird_ das Altglas _abgeholt_. Mit dem Lastwagen _werden_ wir in eine Fabrik _gebracht_. Dort _wird_ das Glas _sortiert_ und in einem riesigen Ofen _geschmolzen_. Zum Schluss _werden_ daraus neue Flaschen _gemacht_. Angst habe ich nicht. Ich war schon dreimal ein Gurkenglas!
       - type: box
@@ -277,10 +277,10 @@ pages:
       - type: gaps
         instruction: Sondern oder aber? Ergänze.
         items:
-          - Frau Sommer kommt nicht mit dem Auto, [sondern] mit dem Rad.
+          - Das Licht im Keller ist nicht aus, [sondern] an.
           - Milas Schuhe sind schmutzig, [aber] noch gut.
-          - Pikso trinkt keine Milch, [sondern] Wasser.
           - Jonas badet gern, [aber] heute duscht er nur kurz.
+          - Pikso ist kein Hamster, [sondern] ein Igel.
       - type: choice
         instruction: David repariert alles. Hör zu und kreuze an.
         audioExercise: a2-2-m5-davids-werkstatt
@@ -296,7 +296,7 @@ pages:
     blocks:
       - type: text
         style: poster
-        instruction: Lies das Plakat. Unterstreiche die Nomen auf -ung.
+        instruction: Lies. Finde drei Nomen auf -ung.
         title: Einladung zum Aktionstag
         paragraphs:
           - Mehr Natur für unsere Schule! Am Samstag machen wir den Hof sauber und pflanzen Blumen für Schmetterlinge. Unser Igel bekommt eine Wohnung aus Holz und Blättern.
@@ -431,7 +431,7 @@ videos:
         steps:
           - { say: "Das Vogelhaus! Baust du mir eins?", text: "{das:das} Vogel{das:haus}" }
   - id: a2-2-m5-wir-koennten
-    title: Wir könnten …, ich würde …
+    title: wir könnten, ich würde
     scenes:
       - layout: dialogue
         heading: Wer hat eine Idee?

@@ -152,17 +152,17 @@ words:
 pages:
   - number: 34
     title: Berufe raten
-    words: [koch, polizist, feuerwehrfrau, friseur, verkaeufer]
+    words: [polizist, feuerwehrfrau, friseur, verkaeufer]
     videos: [a2-2-m6-koch-koechin]
     audioExercises: [a2-2-m6-drei-gaeste]
     blocks:
       - type: text
-        instruction: Lies. Warum war das Raten zuerst so leicht?
+        instruction: Lies. Warum ist das Raten so leicht?
         paragraphs:
           - "Heute hat die 8b Gäste. Sie stehen hinter einem Vorhang, und die Klasse rät ihre Berufe. Der erste Gast arbeitet _als_ Verkäufer. Das wissen alle sofort, denn er fragt: „Darf es sonst noch etwas sein?“ Dann ruft eine Frau: „Die Ausweise, bitte!“ Jonas seufzt: „Polizist_in_. Hallo, Mama.“"
       - type: box
         kind: grammar
-        title: Er oder sie arbeitet als …
+        title: Ich arbeite als …
         rows:
           - [Polizist, Polizist_in_]
           - [Koch, K_ö_ch_in_]
@@ -277,7 +277,7 @@ pages:
 
   - number: 37
     title: Post für die Zukunft
-    words: [baustelle, studieren, programmieren, verdienen]
+    words: [baustelle, studieren, programmieren, verdienen, koch]
     videos: [a2-2-m6-ich-werde-studieren]
     audioExercises: [a2-2-m6-die-kiste]
     blocks:
@@ -301,7 +301,7 @@ pages:
         items:
           - Die Klasse wird die Kiste in [zwanzig] Jahren öffnen.
           - Amira wird in [Wien] studieren, und Mila wird viel [reisen].
-          - Jonas wird ein Restaurant auf einem [Schiff] haben.
+          - Jonas wird als Koch auf einem [Schiff] arbeiten.
       - type: sentences
         instruction: Schreib die Sätze im Futur.
         items:
@@ -406,7 +406,7 @@ audioExercises:
       - { speaker: herr-keller, text: "In zwanzig Jahren werden wir diese Kiste wieder öffnen. Was steht in deinem Brief, Amira?" }
       - { speaker: amira, text: "Ich werde in Wien studieren. Und du, Mila?" }
       - { speaker: mila, text: "Ich werde viel reisen und darüber schreiben. Und du, Jonas?" }
-      - { speaker: jonas, text: "Ich werde ein Restaurant auf einem Schiff haben. Soll ich auf den Schlüssel für die Kiste aufpassen?" }
+      - { speaker: jonas, text: "Ich werde als Koch auf einem Schiff arbeiten. Soll ich auf den Schlüssel für die Kiste aufpassen?" }
       - { speaker: herr-keller, text: "Das ist nett, Jonas. Aber den bekommt lieber Amira." }
   - id: a2-2-m6-die-sternschnuppe
     title: Die Sternschnuppe
@@ -548,7 +548,7 @@ selfChecks:
         prompt: Was wirst du nach der Schulzeit machen?
         tiles: [Ich, werde, in, Berlin, studieren.]
         answer: Ich werde in Berlin studieren.
-  - statement: Ich kann eine formelle E-Mail schreiben.
+  - statement: Ich kann formell schreiben.
     questions:
       - id: a2-2-m6-q6
         type: choice
