@@ -272,7 +272,7 @@ pages:
         items:
           - { picture: noto:automobile, caption: "mit [dem] Auto" }
           - { picture: noto:tram-car, caption: "mit [der] Bahn" }
-          - { picture: noto:people-holding-hands, caption: "mit [den] Kindern" }
+          - { picture: noto:woman-and-man-holding-hands, caption: "mit [den] Eltern" }
           - { picture: noto:bus, caption: "mit [dem] Bus" }
       - type: speak
         instruction: Macht eine Umfrage in der Klasse.
