@@ -1,0 +1,163 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { launchApp } from "@/dev/testing/testApp";
+import {
+  findPlayingPlayer,
+  openPage,
+  pressAndroidBack,
+  pressControl,
+  setAppState,
+} from "@/dev/testing/userActions";
+
+const VIDEO = { name: "video", pageNumber: 4, tileLabel: /^Video, 1/, uriPattern: /video-1.*mp4/ };
+const LISTENING = {
+  name: "listening exercise",
+  pageNumber: 5,
+  tileLabel: /^Listening exercise, 1/,
+  uriPattern: /track-3.*m4a/,
+};
+
+async function openPlayer({ pageNumber, tileLabel, uriPattern }, fault = null) {
+  const app = await launchApp();
+  await openPage(pageNumber);
+  app.server.setFault(fault);
+  await pressControl(tileLabel);
+  return { app, findPlayer: () => findPlayingPlayer(uriPattern) };
+}
+
+async function startPlaying(track) {
+  const { app, findPlayer } = await openPlayer(track);
+  return { app, player: await findPlayer() };
+}
+
+function advancePlayer(player, positionSec) {
+  act(() => {
+    player.currentTime = positionSec;
+  });
+}
+
+describe.each([VIDEO, LISTENING])("the $name", (track) => {
+  test("skips 5 seconds while paused", async () => {
+    const { player } = await startPlaying(track);
+    advancePlayer(player, 12);
+    await pressControl("Pause");
+
+    await pressControl("Forward 5 seconds");
+
+    expect([player.currentTime, player.playing]).toEqual([17, false]);
+  });
+
+  test("plays again from the start after its end", async () => {
+    const { player } = await startPlaying(track);
+    advancePlayer(player, 29.6);
+    act(() => player.playToEnd());
+
+    await pressControl("Play again");
+
+    expect((await findPlayingPlayer(track.uriPattern)).currentTime).toBe(0);
+  });
+
+  test("pauses when the app goes to the background", async () => {
+    const { player } = await startPlaying(track);
+
+    setAppState("background");
+
+    expect(player.playing).toBe(false);
+  });
+
+  test("plays after Retry when its first request failed", async () => {
+    const fault = {
+      type: "status",
+      statusCode: 500,
+      pathPattern: track.uriPattern,
+      requestCount: 1,
+    };
+    const { findPlayer } = await openPlayer(track, fault);
+
+    await pressControl("Retry");
+
+    expect((await findPlayer()).status).toBe("readyToPlay");
+  });
+
+  test("re-renders only the seek bar as its position advances", async () => {
+    const { player } = await startPlaying(track);
+    // An element keeps its props object until its component renders again.
+    const listProps = () =>
+      [screen.getByRole("heading"), screen.getByRole("button", { name: "Pause" })].map(
+        ({ props }) => props,
+      );
+    const [titleProps, buttonProps] = listProps();
+
+    advancePlayer(player, 2);
+
+    expect(screen.getByRole("timer")).toHaveTextContent("0:02");
+    expect(listProps()[0]).toBe(titleProps);
+    expect(listProps()[1]).toBe(buttonProps);
+  });
+});
+
+test("a tile with several tracks opens their list", async () => {
+  await launchApp();
+  await openPage(4);
+  await pressControl(/^Listening exercises, 2/);
+
+  await pressControl("In der Pause, Track 2 · 0:30");
+
+  expect((await findPlayingPlayer(/m4a$/)).uri).toContain("track-2");
+});
+
+test("the subtitle follows the video's position", async () => {
+  const { player } = await startPlaying(VIDEO);
+  await screen.findByText("Hallo, Jonas!");
+
+  advancePlayer(player, 11);
+
+  expect(screen.getByText("Guten Morgen!")).toBeOnTheScreen();
+});
+
+test("subtitles can be switched off", async () => {
+  await startPlaying(VIDEO);
+  await screen.findByText("Hallo, Jonas!");
+
+  await pressControl("Subtitles", "switch");
+
+  expect(screen.queryByText("Hallo, Jonas!")).toBeNull();
+});
+
+test("Back in full screen returns to the upright player", async () => {
+  const { app } = await startPlaying(VIDEO);
+  const { lockLandscape, lockPortrait } = app.services.screenOrientation;
+  await pressControl("Full screen");
+
+  pressAndroidBack();
+
+  expect(screen.getByRole("button", { name: "Full screen" })).toBeOnTheScreen();
+  expect(lockPortrait.mock.invocationCallOrder.at(-1)).toBeGreaterThan(
+    lockLandscape.mock.invocationCallOrder[0],
+  );
+});
+
+test("the slow switch sets the rate to 0.75", async () => {
+  const { player } = await startPlaying(LISTENING);
+
+  await pressControl(/^Slow speed/, "switch");
+
+  expect(player.playbackRate).toBe(0.75);
+});
+
+test("tapping a transcript line seeks to it", async () => {
+  const { player } = await startPlaying(LISTENING);
+  await pressControl("Transcript", "switch");
+
+  await pressControl("Jonas, Guten Morgen!");
+
+  expect(player.currentTime).toBe(10);
+});
+
+test("the transcript shows the catalog's text when its timed lines fail to load", async () => {
+  await openPlayer(LISTENING, { type: "captivePortal", pathPattern: /vtt$/ });
+
+  await pressControl("Transcript", "switch");
+
+  expect(screen.getByText("Mila: Hallo, Jonas! Jonas: Guten Morgen!")).toBeOnTheScreen();
+});
