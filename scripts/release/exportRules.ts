@@ -2,15 +2,15 @@ import type { PlatformExport } from "./readExport";
 
 const MAX_ANDROID_BYTES = 5_400_000;
 const PRODUCTION_ENTRY_PATH = "/index.ts";
-const DEVELOPMENT_DIRECTORIES = ["/dev/", "/src/testing/"];
+const DEVELOPMENT_DIRECTORY = "/dev/";
 
 /** Returns one message per reason why an export must not be released. */
 export function findViolations({ platform, sourcePaths, totalBytes }: PlatformExport): string[] {
   const violations = sourcePaths
-    .filter(isDevelopmentPath)
+    .filter((sourcePath) => sourcePath.startsWith(DEVELOPMENT_DIRECTORY))
     .map((sourcePath) => `the bundle contains the development file ${sourcePath}`);
 
-  // With a different server root, no path would match DEVELOPMENT_DIRECTORIES.
+  // With a different server root, no path would match DEVELOPMENT_DIRECTORY.
   if (!sourcePaths.includes(PRODUCTION_ENTRY_PATH)) {
     violations.push(`the source map does not list the production entry ${PRODUCTION_ENTRY_PATH}`);
   }
@@ -18,8 +18,4 @@ export function findViolations({ platform, sourcePaths, totalBytes }: PlatformEx
     violations.push(`bundle and assets total ${totalBytes} bytes, limit ${MAX_ANDROID_BYTES}`);
   }
   return violations.map((violation) => `${platform}: ${violation}`);
-}
-
-function isDevelopmentPath(sourcePath: string): boolean {
-  return DEVELOPMENT_DIRECTORIES.some((directory) => sourcePath.startsWith(directory));
 }

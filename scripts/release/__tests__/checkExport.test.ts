@@ -65,13 +65,13 @@ test("rejects an Android export one byte over the limit", () => {
 test("lists the development files of both bundles", () => {
   writeExport({
     ios: { sources: ["/index.ts", "/dev/fakeCamera.tsx"] },
-    android: { sources: ["/index.ts", "/src/testing/renderApp.tsx"] },
+    android: { sources: ["/index.ts", "/dev/testing/testApp.tsx"] },
   });
 
   expectFailure(
     runCheck(),
     "ios: the bundle contains the development file /dev/fakeCamera.tsx\n" +
-      "android: the bundle contains the development file /src/testing/renderApp.tsx",
+      "android: the bundle contains the development file /dev/testing/testApp.tsx",
   );
 });
 

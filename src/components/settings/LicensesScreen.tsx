@@ -9,14 +9,12 @@ import { Screen, screenStyles } from "@/src/components/ui/Screen";
 import { ScreenHeader } from "@/src/components/ui/ScreenHeader";
 import { spacing } from "@/src/theme/metrics";
 
-type License = { name: string; license: string; text: string };
-
 export function LicensesScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen>
       <ScreenHeader title={t("about.licenses")} />
-      <FlatList<License>
+      <FlatList
         data={licenses}
         keyExtractor={({ name }) => name}
         contentContainerStyle={screenStyles.content}
