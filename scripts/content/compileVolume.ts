@@ -1,7 +1,7 @@
 import keyBy from "lodash/keyBy";
 import sumBy from "lodash/sumBy";
-import uniq from "lodash/uniq";
 
+import { listTrackIds } from "@/scripts/sources/listTrackIds";
 import type { Speaker, VolumeSource } from "@/scripts/sources/sourceSchemas";
 import type { Page, Volume, VolumeContent } from "@/src/data/contentSchemas";
 
@@ -38,7 +38,7 @@ function createContent({ source, media }: VolumeInput, pages: Page[], cast: Spea
   const { modules } = source;
   const exercises = modules.flatMap((module) => createAudioExercises(module, media, cast));
   const exercisesById = keyBy(exercises, "id");
-  const trackIds = uniq(pages.flatMap((page) => page.audioIds));
+  const trackIds = listTrackIds(source);
   return {
     modules: modules.map((module) => createModule(module, media, source.id)),
     pages,

@@ -1,7 +1,7 @@
 import keyBy from "lodash/keyBy";
-import uniq from "lodash/uniq";
 import type { ReactElement } from "react";
 
+import { listTrackIds } from "@/scripts/sources/listTrackIds";
 import type { CourseSource, VolumeSource } from "@/scripts/sources/sourceSchemas";
 
 import { BookContext } from "./BookContext";
@@ -63,9 +63,7 @@ export function Book({ course, volume }: Props): ReactElement {
 }
 
 function Lessons({ course, volume }: Props): ReactElement[] {
-  const pages = volume.modules.flatMap((module) => module.pages);
-  const trackIds = uniq(pages.flatMap((page) => page.audioExercises));
-  const trackNumberById = new Map(trackIds.map((id, index) => [id, index + 1]));
+  const trackNumberById = new Map(listTrackIds(volume).map((id, index) => [id, index + 1]));
   return volume.modules.map((module) => {
     const speakerById = keyBy([...course.cast, ...module.guests], "id");
     return (

@@ -71,3 +71,14 @@ test("sorts the word list by German collation", () => {
 
   expect(extractText(pages[5])).toContain("U üben to practise 4 Z die Zahl die Zahlen number 4");
 });
+
+test("lists a reflexive verb under the verb's initial", () => {
+  const words = [
+    { id: "lachen", lemma: "lachen", translations: { en: "to laugh" } },
+    { id: "freuen", lemma: "sich freuen", translations: { en: "to be glad" } },
+  ];
+
+  const pages = renderBook({ words, pages: [createPage({ words: ["lachen", "freuen"] })] });
+
+  expect(extractText(pages[5])).toContain("F sich freuen to be glad 4 L lachen");
+});

@@ -13,6 +13,11 @@ const WORDS_PER_PAGE = 33;
 type WordEntry = { word: WordSource; pageNumber?: number };
 type Props = { volume: VolumeSource; pageNumber: number; entries: WordEntry[] };
 
+/** A dictionary lists "sich freuen" under F. */
+function getSortKey({ word }: WordEntry): string {
+  return word.lemma.replace(/^sich /, "");
+}
+
 /** Returns the words of `volume` in alphabetical order, grouped by word list page. */
 export function paginateWordList(volume: VolumeSource): WordEntry[][] {
   const entries = volume.modules.flatMap(({ words, pages }) =>
@@ -21,12 +26,12 @@ export function paginateWordList(volume: VolumeSource): WordEntry[][] {
       pageNumber: pages.find((page) => page.words.includes(word.id))?.number,
     })),
   );
-  entries.sort((first, second) => first.word.lemma.localeCompare(second.word.lemma, "de"));
+  entries.sort((first, second) => getSortKey(first).localeCompare(getSortKey(second), "de"));
   return paginate(entries, WORDS_PER_PAGE, () => 1);
 }
 
 export function WordListPage({ volume, pageNumber, entries }: Props): ReactElement {
-  const initials = entries.map(({ word }) => deburr(word.lemma)[0].toUpperCase());
+  const initials = entries.map((entry) => deburr(getSortKey(entry))[0].toUpperCase());
   const title = `${WORD_LIST_TITLE} ${initials[0]} bis ${initials.at(-1)}`;
   return (
     <BookPage volume={volume} pageNumber={pageNumber} title={title}>
