@@ -166,10 +166,10 @@ pages:
         items:
           - Amira freut [sich] sehr.
           - Wie fühlst du [dich] heute?
-          - Ohne dich langweile ich [mich].
-          - Warum ärgert ihr [euch]?
+          - Allein langweile ich [mich].
+          - Freut ihr [euch] auch?
           - Schnell, wir müssen [uns] beeilen!
-          - Die Jungen wundern [sich].
+          - Die Jungen fühlen [sich] wohl.
           - Bitte setzen Sie [sich]!
       - type: box
         kind: grammar
@@ -211,12 +211,12 @@ pages:
         instruction: Uns, euch oder sich? Ergänze.
         items:
           - Mila und Amira streiten [sich].
-          - Wir kennen [uns] seit Jahren.
+          - Wir verabreden [uns] oft.
           - Wann vertragt ihr [euch] wieder?
-          - Bruno und Mimi mögen [sich] nicht.
+          - Bruno und Mimi vertragen [sich] nie.
       - type: box
         kind: grammar
-        title: ich dich und du mich
+        title: uns, euch, sich
         rows:
           - [Wir, streiten _uns_.]
           - [Ihr, trefft _euch_.]
@@ -238,7 +238,7 @@ pages:
           - { speaker: mila, text: "Oma, ich brauche deine Hilfe. Amira redet nicht mehr mit mir." }
           - { speaker: oma-helga, text: "Du _solltest_ dich bei ihr entschuldigen." }
           - { speaker: mila, text: "Ich habe aber Angst, dass sie mir gar nicht zuhört." }
-          - { speaker: oma-helga, text: "Lass mich nachdenken. Ich habe eine Idee! Ich habe nämlich auch mal gelogen." }
+          - { speaker: oma-helga, text: "Lass mich nachdenken. Da kommt mir eine Idee! Ich habe nämlich auch mal gelogen." }
           - { speaker: mila, text: "Du? Jetzt bin ich aber überrascht!" }
       - type: box
         kind: grammar
@@ -263,7 +263,7 @@ pages:
       - type: match
         instruction: Welcher Rat passt? Verbinde.
         pairs:
-          - { left: Ich bin morgens so müde., right: Du solltest früher schlafen. }
+          - { left: Ich bin morgens so müde., right: Du solltest früher ins Bett gehen. }
           - { left: Wir haben Streit., right: Ihr solltet euch vertragen. }
           - { left: Jonas findet nichts mehr., right: Er sollte aufräumen. }
           - { left: Mila ist spät dran., right: Sie sollte sich beeilen. }
@@ -442,7 +442,7 @@ videos:
       - layout: cards
         heading: Noch mehr Gefühle
         steps:
-          - { say: "Genauso geht: Er ärgert sich.", text: Er ärgert _sich_., picture: noto:enraged-face }
+          - { say: "Genauso sagst du: Er ärgert sich.", text: Er ärgert _sich_., picture: noto:enraged-face }
           - { say: "Oder: Wir langweilen uns.", text: Wir langweilen _uns_., picture: noto:yawning-face }
       - layout: mascot
         pose: listening
@@ -456,7 +456,7 @@ videos:
         steps:
           - { say: "Die Ente und ich haben ein Problem: Es gibt nur einen Keks.", text: "Zwei Vögel, ein Keks!", picture: noto:duck }
       - layout: sentences
-        heading: ich dich und du mich
+        heading: Ich sehe dich, du siehst mich
         steps:
           - { say: Ich sehe die Ente., tiles: [Ich, sehe, die Ente.] }
           - { say: Die Ente sieht mich., tiles: [Die Ente, sieht, mich.] }
@@ -559,5 +559,5 @@ selfChecks:
       - id: a2-2-m1-q7
         type: choice
         prompt: Deine Freundin ist immer müde. Was rätst du ihr?
-        options: [Du solltest nicht lügen., Du solltest mehr schlafen., Du durftest lange schlafen.]
+        options: [Du solltest nicht lügen., Du solltest mehr schlafen., Du solltest weniger schlafen.]
         answer: Du solltest mehr schlafen.

@@ -22,7 +22,7 @@ words:
     article: der
     lemma: Kopfhörer
     plural: Kopfhörer
-    example: Mit dem Kopfhörer höre ich im Bus Musik.
+    example: Im Bus setze ich meinen Kopfhörer auf.
     translations: { en: headphones }
     picture: noto:headphone
   - id: zeitung
@@ -209,7 +209,7 @@ pages:
           - { speaker: oma-helga, text: "Ich filme meine Ziegen. Jeden Freitag gibt es ein Video. Zwölftausend Leute warten schon _darauf_." }
           - { speaker: mila, text: "Zwölftausend? Unser Radio hat neunzig Hörer!" }
       - type: gaps
-        instruction: Ergänze Wörter mit wo- und da-.
+        instruction: Ergänze Wörter mit wo(r)- und da(r)-.
         items:
           - "[Worauf] wartest du? – Auf den Bus."
           - "[Woran] denkst du? – An die Ferien."
@@ -253,7 +253,7 @@ pages:
         items:
           - Paul war es nicht, denn er ist im [Schwimmbad].
           - Mila findet die Datei im [Papierkorb].
-          - Die Katze liegt jetzt auf dem [Drucker].
+          - Auf der Tastatur hat [Mimi] geschlafen.
       - type: box
         kind: grammar
         title: "Indirekte Fragen: Das Verb steht am Ende"
@@ -379,7 +379,7 @@ audioExercises:
     title: Die Umfrage
     lines:
       - { speaker: mila, text: "Wofür braucht ihr euer Handy? Sechzig Schülerinnen und Schüler haben darauf geantwortet. Jonas, was ist auf Platz eins? Musik?" }
-      - { speaker: jonas, text: "Nein, Musik ist nur auf Platz zwei. Die meisten sehen Videos. Spiele kommen auf Platz drei." }
+      - { speaker: jonas, text: "Nein, Musik ist nur auf Platz zwei. Die meisten sehen sich Videos an. Spiele kommen auf Platz drei." }
       - { speaker: mila, text: "Und worüber ärgern sich viele?" }
       - { speaker: jonas, text: "Über die Werbung. Ich ärgere mich nie darüber. Ich finde mein Handy nämlich seit Montag nicht mehr." }
   - id: a2-2-m2-david-hilft
@@ -458,7 +458,7 @@ videos:
           - { say: "So geht es bei Sachen: Wofür? Dafür.", row: [für, "_wo_für?", _da_für] }
           - { say: "Worauf? Darauf.", row: [auf, "_wor_auf?", _dar_auf] }
           - { say: "Woran? Daran.", row: [an, "_wor_an?", _dar_an] }
-          - say: Vor einem Vokal brauchst du ein R.
+          - say: Die Präposition beginnt mit einem Vokal? Dann brauchst du ein R.
       - layout: mascot
         pose: celebrating
         steps:
@@ -474,13 +474,13 @@ videos:
         heading: Das Verb geht ans Ende
         steps:
           - { say: "Diese Frage ist direkt: Wo ist der Drucker?", tiles: [Wo, _ist_, "der Drucker?"] }
-          - { say: "Höflicher klingt: Weißt du, wo der Drucker ist?", tiles: ["Weißt du,", wo, der Drucker, "_ist_?"] }
+          - { say: "Höflicher ist: Weißt du, wo der Drucker ist?", tiles: ["Weißt du,", wo, der Drucker, "_ist_?"] }
       - layout: table
         heading: Wissen Sie, …
         steps:
           - { say: "Wissen Sie, wann der Bus kommt?", row: [wann, der Bus, "_kommt_?"] }
           - { say: "Wissen Sie, wie das Lied heißt?", row: [wie, das Lied, "_heißt_?"] }
-          - say: Das Verb steht immer am Ende.
+          - say: In indirekten Fragen steht das Verb am Ende.
       - layout: mascot
         pose: listening
         steps:

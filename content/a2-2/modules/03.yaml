@@ -6,7 +6,7 @@ picture: noto:trophy
 guests:
   - { id: frau-brandt, name: Frau Brandt, voice: woman, picture: own:trainerin }
   - { id: schiedsrichter, name: Schiedsrichter, voice: man, picture: own:schiedsrichter }
-  - { id: nele, name: Nele, voice: teenGirl, picture: noto:girl-light-skin-tone }
+  - { id: nele, name: Nele, voice: teenGirl, picture: noto:girl-medium-dark-skin-tone }
 
 words:
   - id: trainerin
@@ -94,7 +94,7 @@ words:
     lemma: Ziel
     plural: Ziele
     example: Bis zum Ziel sind es noch hundert Meter.
-    translations: { en: "finish, destination" }
+    translations: { en: "finishing line, destination" }
     picture: noto:chequered-flag
   - id: stadion
     article: das
@@ -164,7 +164,7 @@ pages:
           - In drei Wochen beginnt das groß_e_ Turnier. Letztes Jahr hat die Mannschaft von Herrn Keller alles verloren, sogar den Ball. Deshalb hilft ihm jetzt Frau Brandt. Die neu_e_ Trainerin hat früher geboxt. Die alt_e_ Stoppuhr hängt immer um ihren Hals, auch beim Mittagessen.
       - type: box
         kind: grammar
-        title: Nach der, die, das
+        title: Im Nominativ
         rows:
           - ["{der:der}", neu_e_, Helm]
           - ["{die:die}", neu_e_, Trainerin]
@@ -207,7 +207,7 @@ pages:
           - { speaker: jonas, text: "[Neunzig] Grad waren wohl ein klein_er_ Fehler." }
       - type: box
         kind: grammar
-        title: Adjektive nach ein, eine
+        title: "Nominativ: nach ein, eine und im Plural ohne Artikel"
         rows:
           - ["Was für {der:ein} Helm ist das?", "Das ist {der:ein} neu_er_ Helm."]
           - ["Was für {die:eine} Socke ist das?", "Das ist {die:eine} blau_e_ Socke."]
@@ -375,7 +375,7 @@ audioExercises:
       - { speaker: mila, text: "Nur ein kaputter Volleyball. Und hier ist ein schwarzer Helm." }
       - { speaker: herr-keller, text: "Damit habe ich früher Eishockey gespielt!" }
       - { speaker: mila, text: "Hilfe, eine weiße Maus! Ach nein, das ist ein alter Federball. Aber da hinten steht eine große Tasche." }
-      - { speaker: herr-keller, text: "Das sind sie! Die Trikots sind dreißig Jahre alt. Und diesmal wasche ich!" }
+      - { speaker: herr-keller, text: "Da sind sie! Die Trikots sind dreißig Jahre alt. Und diesmal wasche ich!" }
   - id: a2-2-m3-das-rennen
     title: Das Rennen auf der Linde
     lines:
@@ -426,12 +426,12 @@ videos:
           - { say: "Schau mal, ich war einkaufen! Der Helm ist neu.", tiles: ["{der:Der} Helm", ist, neu.], picture: own:helm }
           - { say: "Vor dem Nomen braucht das Adjektiv eine Endung: der neue Helm.", tiles: ["{der:der}", neu_e_, Helm], picture: own:helm }
       - layout: cards
-        heading: Nach der, die, das
+        heading: Nominativ mit der, die, das
         steps:
           - { say: "Sprich nach: der neue Ball.", text: "{der:der} neu_e_ Ball", picture: noto:volleyball }
           - { say: Die neue Stoppuhr., text: "{die:die} neu_e_ Stoppuhr", picture: noto:stopwatch }
           - { say: Das neue Trikot. Am Ende steht ein E., text: "{das:das} neu_e_ Trikot", picture: noto:running-shirt }
-          - { say: "Nur im Plural steht am Ende E, N: die neuen Socken.", text: die neu_en_ Socken, picture: noto:socks }
+          - { say: "Im Plural steht am Ende E, N: die neuen Socken.", text: die neu_en_ Socken, picture: noto:socks }
       - layout: mascot
         pose: puzzled
         steps:
@@ -450,7 +450,7 @@ videos:
           - { say: "Der Helm: ein neuer Helm.", row: ["{der:der} Helm", ein neu_er_ Helm] }
           - { say: "Die Kappe: eine neue Kappe.", row: ["{die:die} Kappe", eine neu_e_ Kappe] }
           - { say: "Das Trikot: ein neues Trikot.", row: ["{das:das} Trikot", ein neu_es_ Trikot] }
-          - say: Der letzte Buchstabe vom Artikel springt zum Adjektiv.
+          - say: Der letzte Buchstabe von der, die, das springt zum Adjektiv.
       - layout: mascot
         pose: listening
         steps:
@@ -527,7 +527,7 @@ selfChecks:
     questions:
       - id: a2-2-m3-q4
         type: choice
-        prompt: Das Spiel ist aus. Wir haben drei Tore, die anderen zwei. Was stimmt?
+        prompt: Das Spiel ist aus. Wir haben drei Tore geschossen, die anderen zwei. Was stimmt?
         options: [Wir haben verloren., Es steht unentschieden., Wir haben gewonnen.]
         answer: Wir haben gewonnen.
       - id: a2-2-m3-q5

@@ -301,7 +301,7 @@ pages:
         title: als oder wenn?
         rows:
           - [einmal in der Vergangenheit, "_Als_ ich sechs war, spielte ich mit."]
-          - [immer wieder oder jetzt, "_Wenn_ ich spiele, bin ich nervös."]
+          - ["immer wieder, jetzt, später", "_Wenn_ ich spiele, bin ich nervös."]
       - type: gaps
         instruction: Als oder wenn? Ergänze.
         items:
@@ -325,7 +325,7 @@ pages:
           - Er kauft [drei] Eintrittskarten.
           - Er bezahlt [zehn] Euro.
           - Er sitzt in Reihe [fünf].
-          - Es beginnt um [sieben] Uhr.
+          - Beginn ist um [sieben] Uhr.
       - type: text
         instruction: Lies den Bericht. Was weiß die Zeitung nicht?
         picture: noto:ghost
@@ -469,7 +469,7 @@ videos:
       - layout: sentences
         heading: Mit oder ohne Endung?
         steps:
-          - { say: Bei ich und er gibt es keine Endung., tiles: [Er, _ging_, nach Hause.] }
+          - { say: Diese Verben haben bei ich und er keine Endung., tiles: [Er, _ging_, nach Hause.] }
           - { say: "Aber im Plural: Wir gingen nach Hause.", tiles: [Wir, ging_en_, nach Hause.] }
       - layout: mascot
         pose: celebrating
@@ -507,7 +507,7 @@ videos:
         steps:
           - { say: Das war nur einmal und ist vorbei. Dann sagst du als., row: ["früher, einmal", _als_] }
           - { say: "Passiert etwas immer wieder? Dann sagst du wenn.", row: [immer wieder, _wenn_] }
-          - { say: Auch für heute und morgen nimmst du wenn., row: ["heute, morgen", _wenn_] }
+          - { say: Auch für Gegenwart und Zukunft nimmst du wenn., row: ["jetzt, später", _wenn_] }
       - layout: mascot
         pose: celebrating
         steps:
@@ -555,6 +555,6 @@ selfChecks:
         answer: eine Eintrittskarte
       - id: a2-2-m4-q7
         type: build
-        prompt: Was passierte, als die Fee kam?
+        prompt: Wann gab es Applaus?
         tiles: [Als, die Fee, "kam,", klatschten, alle.]
         answer: Als die Fee kam, klatschten alle.

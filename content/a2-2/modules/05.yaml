@@ -186,9 +186,9 @@ pages:
         audioExercise: a2-2-m5-amiras-referat
         picture: noto:ice
         items:
-          - { statement: Eisbären haben eine weiße Haut., isTrue: false }
-          - { statement: Sie jagen auf dem Eis., isTrue: true }
-          - { statement: Heute gibt es mehr Eis als früher., isTrue: false }
+          - { statement: Eisbären haben weiße Haut., isTrue: false }
+          - { statement: Amira spricht auch über Benzin., isTrue: true }
+          - { statement: "David fragt, was Eisbären fressen.", isTrue: false }
       - type: dialogue
         instruction: Lest die Vorschläge. Welcher gefällt euch?
         lines:
@@ -228,7 +228,7 @@ pages:
         instruction: Eine Flasche erzählt. Lies und unterstreiche ihre Stationen.
         picture: noto:jar
         paragraphs:
-          - Gestern war ich noch voll Olivenöl, heute liege ich im Container. Gleich _wird_ das Altglas _abgeholt_. Mit dem Lastwagen _werden_ wir in eine Fabrik _gebracht_. Dort _wird_ das Glas _sortiert_ und in einem riesigen Ofen _geschmolzen_. Zum Schluss _werden_ daraus neue Flaschen _gemacht_. Angst habe ich nicht. Ich war schon dreimal ein Gurkenglas!
+          - Gestern war ich noch voll mit Olivenöl, heute liege ich im Container. Gleich _wird_ das Altglas _abgeholt_. Mit dem Lastwagen _werden_ wir in eine Fabrik _gebracht_. Dort _wird_ das Glas _sortiert_ und in einem riesigen Ofen _geschmolzen_. Zum Schluss _werden_ daraus neue Flaschen _gemacht_. Angst habe ich nicht. Ich war schon dreimal ein Gurkenglas!
       - type: box
         kind: grammar
         title: "Das Passiv verstehen: werden + Partizip"
@@ -269,7 +269,7 @@ pages:
           - "Fall 2: Im [Lehrerzimmer] ist die Heizung an, und das [Fenster] steht offen. Wir heizen also _nicht_ die Schule, _sondern_ den Park!"
       - type: box
         kind: grammar
-        title: Mit sondern korrigierst du etwas
+        title: Nach nicht oder kein korrigierst du mit sondern
         lines:
           - Wir werfen das Radio _nicht_ weg, _sondern_ reparieren es.
           - Ich nehme _keine_ Tüte, _sondern_ einen Korb.
@@ -336,7 +336,7 @@ pages:
       - type: trueFalse
         instruction: Herr Winkler kauft ein. Hör zu und kreuze an.
         audioExercise: a2-2-m5-an-omas-stand
-        picture: noto:basket
+        picture: noto:red-apple
         items:
           - { statement: Bei Oma Helga gibt es Plastiktüten., isTrue: false }
           - { statement: Leere Flaschen werden neu gefüllt., isTrue: true }
@@ -380,8 +380,8 @@ audioExercises:
   - id: a2-2-m5-der-rundgang
     title: Der Rundgang
     lines:
-      - { speaker: mila, text: "Hörst du das, David? Da tropft ein Wasserhahn. Ist das in der Toilette?" }
-      - { speaker: david, text: "Nein, nicht in der Toilette, sondern in der Küche. So verlieren wir jeden Tag zwanzig Liter Wasser." }
+      - { speaker: mila, text: "Hörst du das, David? Da tropft ein Wasserhahn. Ist das im Keller?" }
+      - { speaker: david, text: "Nein, nicht im Keller, sondern in der Küche. So verlieren wir jeden Tag zwanzig Liter Wasser." }
       - { speaker: mila, text: "Das muss Herr Lehmann reparieren. Und hier ist die Heizung an, aber das Fenster steht offen! Welche Klasse ist das?" }
       - { speaker: david, text: "Das ist kein Klassenzimmer, sondern das Lehrerzimmer." }
       - { speaker: mila, text: "Sehr interessant!" }
@@ -389,7 +389,7 @@ audioExercises:
     title: Davids Werkstatt
     lines:
       - { speaker: jonas, text: "David, ich glaube, ich brauche eine neue Kamera. Auf jedem Foto ist eine rote Wolke." }
-      - { speaker: david, text: "Halte sie mal unter die Lampe! Die ist nicht kaputt, sondern nur schmutzig. Da klebt Tomatensoße. So, fertig!" }
+      - { speaker: david, text: "Halte sie mal unter die Lampe! Deine Kamera ist nicht kaputt, sondern nur schmutzig. Da klebt Tomatensoße. So, fertig!" }
       - { speaker: jonas, text: "Danke! Jetzt habe ich viel Geld gespart. Was bekommst du dafür?" }
       - { speaker: david, text: "In meiner Werkstatt bezahlt man nicht mit Geld, sondern mit Schokolade." }
   - id: a2-2-m5-der-aktionstag
@@ -494,7 +494,7 @@ videos:
           - { say: "Er ist nicht braun, sondern weiß.", text: "Er ist _nicht_ braun, _sondern_ weiß.", picture: noto:polar-bear }
 
 selfChecks:
-  - statement: Ich kann über Müll und Recycling sprechen.
+  - statement: Ich kann lange Nomen und das Passiv verstehen.
     questions:
       - id: a2-2-m5-q1
         type: choice

@@ -121,12 +121,12 @@ words:
     lemma: verdienen
     example: In den Ferien verdient Lena ihr erstes Geld.
     translations: { en: to earn }
-    picture: noto:money-bag
+    picture: own:verdienen
   - id: traeumen
     lemma: träumen
     example: Ich träume von einer Reise zum Mond.
     translations: { en: to dream }
-    picture: noto:thought-balloon
+    picture: own:traeumen
   - id: saenger
     article: der
     lemma: Sänger
@@ -159,7 +159,7 @@ pages:
       - type: text
         instruction: Lies. Warum ist das Raten so leicht?
         paragraphs:
-          - "Heute hat die 8b Gäste. Sie stehen hinter einem Vorhang, und die Klasse rät ihre Berufe. Der erste Gast arbeitet _als_ Verkäufer. Das wissen alle sofort, denn er fragt: „Darf es sonst noch etwas sein?“ Dann ruft eine Frau: „Die Ausweise, bitte!“ Jonas seufzt: „Polizist_in_. Hallo, Mama.“"
+          - "Heute hat die 8b Gäste. Sie stehen hinter einem Vorhang, und die Klasse soll ihre Berufe erraten. Der erste Gast arbeitet _als_ Verkäufer. Das wissen alle sofort, denn er fragt: „Darf es sonst noch etwas sein?“ Dann ruft eine Frau: „Die Ausweise, bitte!“ Jonas seufzt: „Polizist_in_. Hallo, Mama.“"
       - type: box
         kind: grammar
         title: Ich arbeite als …
@@ -176,14 +176,14 @@ pages:
           - { question: Gast B, options: [Busfahrerin, Polizistin, Feuerwehrfrau], answer: Feuerwehrfrau }
           - { question: Gast C, options: [Koch, Kellner, Verkäufer], answer: Koch }
       - type: pictures
-        instruction: Als was arbeiten die Frauen? Schreib die Berufe.
+        instruction: Als was arbeiten die Frauen? Ergänze die Berufe.
         items:
           - { picture: noto:woman-cook, caption: "als [Köchin]" }
           - { picture: noto:woman-police-officer, caption: "als [Polizistin]" }
           - { picture: noto:woman-teacher, caption: "als [Lehrerin]" }
           - { picture: noto:woman-health-worker, caption: "als [Ärztin]" }
       - type: speak
-        instruction: Denk an einen Beruf. Du darfst nur mit Ja oder Nein antworten.
+        instruction: Wähle einen Beruf. Die anderen raten. Antworte mit Ja oder Nein.
         bubbles: ["Arbeitest du draußen?", Nein., "Bist du Friseurin?"]
 
   - number: 35
@@ -196,7 +196,7 @@ pages:
         instruction: Amiras Vater besucht die Klasse. Lest das Gespräch.
         lines:
           - { speaker: mila, text: "Herr Mansur, warum sind Sie Mechaniker _geworden_?" }
-          - { speaker: herr-mansur, text: "Mit acht bekam ich mein erstes Werkzeug und öffnete unser Radio. Mit zehn konnte ich es wieder zusammenbauen." }
+          - { speaker: herr-mansur, text: "Mit acht bekam ich mein erstes Werkzeug und baute unser Radio auseinander. Mit zehn konnte ich es wieder zusammenbauen." }
           - { speaker: david, text: "Und wie _wird_ man Mechaniker?" }
           - { speaker: herr-mansur, text: "Man macht eine Ausbildung in einer Werkstatt." }
       - type: trueFalse
@@ -205,7 +205,7 @@ pages:
         picture: noto:small-airplane
         items:
           - { statement: Als Kind wollte sie Ärztin werden., isTrue: true }
-          - { statement: Sie durfte schon mit fünf fliegen., isTrue: false }
+          - { statement: Sie ist schon mit fünf geflogen., isTrue: false }
           - { statement: Sie hat den Test sofort geschafft., isTrue: false }
           - { statement: Sie arbeitet oft am Wochenende., isTrue: true }
       - type: gaps
@@ -269,7 +269,7 @@ pages:
         items:
           - { question: Zuerst musste Amira, options: [putzen., Tiere füttern.], answer: putzen. }
           - { question: Bruno hatte, options: [Zahnschmerzen., Bauchschmerzen.], answer: Bauchschmerzen. }
-          - { question: Gefressen hat er, options: [eine Socke., ein Zeugnis.], answer: eine Socke. }
+          - { question: In seinem Bauch war, options: [eine Socke., ein Zeugnis.], answer: eine Socke. }
       - type: write
         instruction: Wo möchtest du ein Praktikum machen? Schreib eine kurze E-Mail.
         picture: noto:e-mail
@@ -287,7 +287,7 @@ pages:
         picture: noto:robot
         title: Lieber David,
         paragraphs:
-          - heute vergraben wir unsere Briefe auf der Baustelle neben der Schule. Wenn du das liest, _wird_ dort eine Turnhalle _stehen_. Ich _werde_ in Zürich _studieren_ und Roboter _programmieren_. Sie _werden_ alten Menschen _helfen_. Vielleicht _werde_ ich nicht viel _verdienen_, aber für Schokolade _wird_ es _reichen_.
+          - heute vergraben wir unsere Briefe neben der großen Baustelle. Wenn du das liest, _wird_ dort die neue Turnhalle _stehen_. Ich _werde_ in Zürich _studieren_ und Roboter _programmieren_. Sie _werden_ alten Menschen _helfen_. Vielleicht _werde_ ich nicht viel _verdienen_, aber für Schokolade _wird_ es _reichen_.
           - Grüß Turbo! Schildkröten werden ja sehr alt.
       - type: box
         kind: grammar
@@ -308,7 +308,7 @@ pages:
           - { prompt: Du verdienst Geld., answer: Du wirst Geld verdienen. }
           - { prompt: Wir bleiben Freunde., answer: Wir werden Freunde bleiben. }
       - type: write
-        instruction: Wo wirst du später leben? Was wirst du machen?
+        instruction: Wo wirst du später leben? Was wirst du machen? Schreib im Futur.
 
   - number: 38
     title: Wünsche unter der Linde
@@ -320,7 +320,7 @@ pages:
         instruction: Beim Sommerfest. Lest das Gespräch. Wer träumt wovon?
         lines:
           - { speaker: mila, text: "Träumen Lehrer eigentlich auch von anderen Berufen?" }
-          - { speaker: frau-sommer, text: "Klar! Ich _wäre_ gern Forscherin, bei den Pinguinen." }
+          - { speaker: frau-sommer, text: "Klar! Ich _wäre_ gern Forscherin am Südpol." }
           - { speaker: herr-keller, text: "Und ich _wäre_ gern Sänger. Ich übe täglich im Bad." }
           - { speaker: oma-helga, text: "Ich _würde_ gern malen. Im Herbst mache ich einen Kurs." }
           - { speaker: mila, text: "Du willst Künstlerin werden? Mit über siebzig?" }
@@ -329,7 +329,7 @@ pages:
         instruction: Wäre, hätte oder würde? Ergänze.
         items:
           - Paul [wäre] gern schon groß.
-          - Lena [hätte] gern ein Motorrad.
+          - Lena [hätte] gern einen Roller.
           - Opa Karl [würde] gern fliegen.
           - Fips [hätte] gern mehr Krümel.
       - type: box
@@ -378,7 +378,7 @@ audioExercises:
     lines:
       - { speaker: mila, text: "Frau Keita, wollten Sie schon immer Pilotin werden?" }
       - { speaker: frau-keita, text: "Nein, als Kind wollte ich Ärztin werden. Aber mit fünfzehn bin ich zum ersten Mal geflogen, und da war alles klar." }
-      - { speaker: mila, text: "War der Test schwer?" }
+      - { speaker: mila, text: "War der Test für Piloten schwer?" }
       - { speaker: frau-keita, text: "Ja, ich habe ihn erst beim zweiten Mal geschafft. Heute arbeite ich oft am Wochenende. Trotzdem liebe ich meinen Beruf. Über den Wolken regnet es nämlich nie!" }
   - id: a2-2-m6-die-geschwister
     title: Die Pläne der Geschwister
@@ -401,13 +401,13 @@ audioExercises:
       - { speaker: david, text: "Hat er etwa das Zeugnis von Jonas gefressen?" }
       - { speaker: amira, text: "Nein, eine blaue Socke. Jetzt geht es ihm wieder gut. Und ich weiß ganz sicher: Ich werde Tierärztin!" }
   - id: a2-2-m6-die-kiste
-    title: Die Kiste auf der Baustelle
+    title: Die Kiste mit den Briefen
     lines:
       - { speaker: herr-keller, text: "In zwanzig Jahren werden wir diese Kiste wieder öffnen. Was steht in deinem Brief, Amira?" }
       - { speaker: amira, text: "Ich werde in Wien studieren. Und du, Mila?" }
       - { speaker: mila, text: "Ich werde viel reisen und darüber schreiben. Und du, Jonas?" }
       - { speaker: jonas, text: "Ich werde als Koch auf einem Schiff arbeiten. Soll ich auf den Schlüssel für die Kiste aufpassen?" }
-      - { speaker: herr-keller, text: "Das ist nett, Jonas. Aber den bekommt lieber Amira." }
+      - { speaker: herr-keller, text: "Das ist nett, Jonas. Aber den gebe ich lieber Amira." }
   - id: a2-2-m6-die-sternschnuppe
     title: Die Sternschnuppe
     lines:
@@ -433,7 +433,7 @@ videos:
       - layout: cards
         heading: Ein Beruf, zwei Wörter
         steps:
-          - { say: Fast jeder Beruf hat zwei Namen. Er ist Polizist., text: "{der:der} Polizist", picture: noto:man-police-officer }
+          - { say: Fast jeder Beruf hat zwei Formen. Er ist Polizist., text: "{der:der} Polizist", picture: noto:man-police-officer }
           - { say: "Sie ist Polizistin. Am Ende steht I, N.", text: "{die:die} Polizist_in_", picture: noto:woman-police-officer }
       - layout: table
         heading: Sprich nach!
@@ -454,8 +454,8 @@ videos:
       - layout: cards
         heading: Heute und später
         steps:
-          - { say: Heute ist dieses Mädchen noch Schülerin., text: Sie _ist_ Schülerin., picture: noto:girl }
-          - { say: "Aber der Plan steht fest: Ich werde Pilotin!", text: Sie _wird_ Pilotin., picture: noto:woman-pilot }
+          - { say: Das ist Lisa. Heute ist sie noch Schülerin., text: Sie _ist_ Schülerin., picture: noto:girl }
+          - { say: "Aber der Plan steht fest: Sie wird Pilotin!", text: Sie _wird_ Pilotin., picture: noto:woman-pilot }
       - layout: table
         heading: werden
         picture: noto:rocket
@@ -509,7 +509,7 @@ videos:
         steps:
           - { say: Wäre kommt von sein., row: [sein, ich _wäre_ gern] }
           - { say: Hätte kommt von haben., row: [haben, ich _hätte_ gern] }
-          - { say: Bei anderen Verben nimmst du würde und den Infinitiv., row: [reisen, ich _würde_ gern _reisen_] }
+          - { say: Sonst nimmst du meistens würde und den Infinitiv., row: [reisen, ich _würde_ gern _reisen_] }
       - layout: mascot
         pose: celebrating
         steps:
