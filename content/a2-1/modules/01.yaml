@@ -14,7 +14,7 @@ words:
     plural: Straßen
     example: In unserer Straße fahren nicht viele Autos.
     translations: { en: "street, road" }
-    picture: noto:motorway
+    picture: own:strasse
   - id: ampel
     article: die
     lemma: Ampel
@@ -115,7 +115,7 @@ words:
     plural: Bibliotheken
     example: Dieses Buch ist aus der Bibliothek.
     translations: { en: library }
-    picture: noto:books
+    picture: own:bibliothek
   - id: brunnen
     article: der
     lemma: Brunnen
@@ -143,14 +143,14 @@ words:
     plural: Spielplätze
     example: Paul ist mit seinen Freunden auf dem Spielplatz.
     translations: { en: playground }
-    picture: noto:playground-slide
+    picture: own:spielplatz
   - id: kino
     article: das
     lemma: Kino
     plural: Kinos
     example: Welcher Film läuft heute im Kino?
     translations: { en: cinema }
-    picture: noto:film-projector
+    picture: own:kino
 
 pages:
   - number: 4
@@ -164,7 +164,7 @@ pages:
         audioExercise: a2-1-m1-spielregeln
         items:
           - { question: Wie viele Zettel gibt es?, options: [drei, vier, fünf], answer: drei }
-          - { question: Was bleibt in der Schule?, options: [die Uhren, die Hefte, die Telefone], answer: die Telefone }
+          - { question: Was bleibt in der Schule?, options: [die Uhren, die Hefte, die Handys], answer: die Handys }
           - { question: Wann endet das Spiel?, options: [um elf, um zwölf, um eins], answer: um zwölf }
       - type: dialogue
         instruction: Hör zu und ergänze.
@@ -188,7 +188,7 @@ pages:
         instruction: Wie geht der Weg weiter? Ergänze.
         items:
           - { picture: noto:right-arrow, caption: "nach [rechts]" }
-          - { picture: noto:motorway, caption: "über die [Straße]" }
+          - { picture: own:strasse, caption: "über die [Straße]" }
           - { picture: noto:up-arrow, caption: "immer [geradeaus]" }
           - { picture: noto:left-arrow, caption: "nach [links]" }
       - type: speak
@@ -266,7 +266,7 @@ pages:
         items:
           - { question: Die Bahn fährt nur bis …, options: [zum Markt, zum Zoo, zum Park], answer: zum Zoo }
           - { question: Der Bus kommt in …, options: [5 Minuten, 12 Minuten, 20 Minuten], answer: 20 Minuten }
-          - { question: Die zwei wollen …, options: [laufen, warten, Rad fahren], answer: laufen }
+          - { question: Die beiden wollen …, options: [laufen, warten, Rad fahren], answer: laufen }
       - type: pictures
         instruction: Dem, der oder den? Ergänze.
         items:
@@ -327,7 +327,7 @@ pages:
       - type: text
         instruction: Lies. Wo ist das Ziel?
         paragraphs:
-          - Auf Zettel Nummer drei ist nur ein Stadtplan mit einem Kreuz. Mila und Jonas rennen vom Marktplatz zur Brücke. Nach der Brücke biegen sie beim Spielplatz rechts ab. Da kommt Lena aus dem Schwimmbad. „Ihr seid hier falsch!“, ruft sie. Also zurück!
+          - Auf Zettel Nummer drei ist nur ein Stadtplan mit einem Kreuz. Mila und Jonas rennen vom Marktplatz zur Brücke. Nach der Brücke biegen sie beim Spielplatz rechts ab. Da kommt Jonas’ Schwester aus dem Schwimmbad. „Ihr seid hier falsch!“, ruft sie. Also zurück!
           - Nach zehn Minuten sind sie endlich am Ziel. Die Klasse wartet schon vor dem Kino. Aber die Tür ist zu.
       - type: box
         kind: grammar
@@ -366,7 +366,7 @@ pages:
         audioExercise: a2-1-m1-nachricht-vom-kino
         picture: noto:telephone-receiver
         items:
-          - Die [Kamera] von Jonas war im Kino.
+          - Jonas’ [Kamera] war im Kino.
           - Herr Lorenz fährt um vier zur [Bibliothek].
           - Er wartet danach neben dem [Brunnen].
       - type: selfCheck
@@ -376,8 +376,8 @@ audioExercises:
     title: Die Spielregeln
     lines:
       - { speaker: frau-sommer, text: "Heute machen wir ein Stadtspiel. Ihr sucht in Lindenbrück drei Zettel und findet so das Ziel." }
-      - { speaker: david, text: "Das ist leicht, mein Telefon kennt jede Straße." }
-      - { speaker: frau-sommer, text: "Die Telefone bleiben in der Schule, David. Fragt die Leute nach dem Weg! Jetzt ist es neun Uhr, und um zwölf müssen alle am Ziel sein." }
+      - { speaker: david, text: "Das ist leicht, mein Handy kennt jede Straße." }
+      - { speaker: frau-sommer, text: "Die Handys bleiben in der Schule, David. Fragt die Leute nach dem Weg! Jetzt ist es neun Uhr, und um zwölf müssen alle am Ziel sein." }
       - { speaker: mila, text: "Komm, Jonas, wir gehen zusammen! Heute bin ich bestimmt nicht zu spät." }
   - id: a2-1-m1-links-oder-rechts
     title: Links oder rechts?
@@ -410,7 +410,7 @@ audioExercises:
     title: In der Straßenbahn
     lines:
       - { speaker: mila, text: "Mit der Straßenbahn sind wir in fünf Minuten am Markt." }
-      - { speaker: ansage, text: "Liebe Fahrgäste, diese Straßenbahn fährt heute nur bis zum Zoo. Zum Markt kommen Sie mit dem Bus Nummer fünf. Er fährt in zwanzig Minuten von der Haltestelle rechts ab." }
+      - { speaker: ansage, text: "Liebe Fahrgäste, diese Straßenbahn fährt heute nur bis zum Zoo. Zum Markt kommen Sie mit dem Bus Nummer fünf. Er kommt in zwanzig Minuten. Die Haltestelle ist gleich rechts." }
       - { speaker: jonas, text: "Oh nein, so lange können wir nicht warten!" }
       - { speaker: mila, text: "Dann laufen wir eben. Komm, Jonas, und vergiss deinen Rucksack nicht!" }
   - id: a2-1-m1-wo-ist-der-loewe
@@ -425,7 +425,7 @@ audioExercises:
     lines:
       - { speaker: frau-sommer, text: "Da seid ihr ja! Amira und David sind auf Platz eins. Aber das Kino ist zu, und ich habe keinen Schlüssel." }
       - { speaker: mila, text: "Da kommt ja Herr Lorenz!" }
-      - { speaker: herr-lorenz, text: "Entschuldigung, ich war noch bei der Post. Ich bin hier der Chef. Und da sind ja meine zwei Helfer! Als Dank ist das Popcorn heute für alle kostenlos." }
+      - { speaker: herr-lorenz, text: "Entschuldigung, ich war noch bei der Post. Ich bin hier der Chef. Und da sind ja meine zwei Helfer! Zum Dank ist das Popcorn heute für alle kostenlos." }
       - { speaker: mila, text: "Ach so! Jetzt verstehe ich das mit dem Mais." }
   - id: a2-1-m1-nachricht-vom-kino
     title: Eine Nachricht für Jonas
@@ -495,7 +495,7 @@ videos:
       - layout: table
         heading: Dativ Plural
         steps:
-          - { say: "Im Plural bekommt das Nomen ein N: mit den Freunden.", row: [die Freunde, mit _den_ Freunde_n_] }
+          - { say: "Im Dativ Plural steht am Ende meistens ein N: mit den Freunden.", row: [die Freunde, mit _den_ Freunde_n_] }
           - { say: "Die Kinder, mit den Kindern.", row: [die Kinder, mit _den_ Kinder_n_] }
           - { say: "Aber nach einem S kommt kein N: mit den Autos.", row: [die Autos, mit _den_ Autos] }
       - layout: mascot
@@ -539,7 +539,7 @@ selfChecks:
         answer: Geh immer geradeaus.
       - id: a2-1-m1-q2
         type: build
-        prompt: Du suchst die Post. Wie fragst du?
+        prompt: Du suchst die Post. Was fragst du?
         tiles: [Wie, komme, ich, zur, Post?]
         answer: Wie komme ich zur Post?
   - statement: Ich kann sagen, wie und wohin ich fahre.

@@ -131,7 +131,7 @@ words:
     article: das
     lemma: Nest
     plural: Nester
-    example: Im Nest haben wir drei Eier gefunden.
+    example: Im Nest haben wir zwei Eier gefunden.
     translations: { en: nest }
     picture: noto:nest-with-eggs
   - id: spinne
@@ -166,7 +166,7 @@ pages:
         style: letter
         title: Milas Tagebuch, Montag
         paragraphs:
-          - Heute bin ich mit Jonas zu Omas Bauernhof gefahren. Die Ziege Frieda ist sofort zu uns gekommen und hat in Jonas’ Rucksack Kekse gesucht. Dann sind wir zu den Kühen und Schweinen gegangen. Puh, der Stall riecht! Am Abend haben wir die Tiere gezählt. Da hat Oma plötzlich nicht mehr gelacht.
+          - Heute bin ich mit Jonas zu Omas Bauernhof gefahren. Die Ziege Frieda ist sofort zu uns gekommen und hat in Jonas’ Rucksack Kekse gesucht. Dann sind wir zu den Kühen und Schweinen gegangen. Puh, im Stall stinkt es! Am Abend haben wir die Tiere gezählt. Da hat Oma plötzlich nicht mehr gelacht.
       - type: box
         kind: grammar
         title: haben oder sein?
@@ -190,7 +190,7 @@ pages:
           - Wohin [ist] Berta gelaufen?
           - Wir [haben] überall gesucht.
           - "[Hast] du ein Huhn gesehen?"
-          - Die Kühe [sind] hier geblieben.
+          - Wir [sind] im Stall geblieben.
       - type: speak
         instruction: Wo ist das Huhn? Sammelt Ideen.
         bubbles: [Vielleicht ist es zum Markt gelaufen., Oder es hat …]
@@ -256,7 +256,7 @@ pages:
         instruction: Lies und ergänze die Partizipien.
         title: Die Hofzeitung von Mila
         paragraphs:
-          - Am Mittwoch ist ein Unfall [passiert] (passieren). Esel Fridolin hat nicht [aufgepasst] (aufpassen), und Jonas W. (12) hat eine Stunde im Baum gewartet. Unsere Reporterin hat ihn dort [entdeckt] (entdecken). Er ist nicht verletzt, aber er hat Bauchweh [bekommen] (bekommen).
+          - Am Mittwoch ist ein Unfall [passiert] (passieren). Esel Fridolin hat nicht [aufgepasst] (aufpassen), und Jonas (12) hat eine Stunde im Baum gewartet. Unsere Reporterin hat ihn dort [entdeckt] (entdecken). Er ist nicht verletzt, aber er hat Bauchweh [bekommen] (bekommen).
       - type: box
         kind: grammar
         title: Wo ist ge-?
@@ -266,7 +266,7 @@ pages:
           - [_be_suchen, hat besucht]
           - [_ver_gessen, hat vergessen]
           - [prob_ieren_, hat probiert]
-        lines: ["Auch ohne ge-: _ent_decken, _er_zählen", "Mit _sein_: passieren, einschlafen"]
+        lines: ["Auch ohne ge-: _ent_decken, _er_zählen", "Mit _sein_: passieren, wachsen, einschlafen"]
       - type: write
         instruction: Was erzählt der Esel? Schreib drei Sätze im Perfekt.
         example: Ich bin früh aufgestanden. Dann …
@@ -301,11 +301,11 @@ pages:
           - { left: Er ist Bauer., right: seit dreißig Jahren }
           - { left: Er hat Schafe., right: seit einem Jahr }
           - { left: Er hat den Traktor gekauft., right: vor einem Monat }
-          - { left: Er hat ihn gewaschen., right: vor zwei Tagen }
+          - { left: Er hat den Traktor gewaschen., right: vor zwei Tagen }
       - type: gaps
         instruction: Seit oder vor? Ergänze.
         items:
-          - Mila und Jonas sind [vor] drei Tagen angekommen.
+          - Die Ferien haben [vor] einer Woche angefangen.
           - Oma Helga wohnt schon [seit] vierzig Jahren auf dem Hof.
           - Jonas hat [vor] fünf Minuten seine Kappe verloren.
       - type: speak
@@ -322,7 +322,7 @@ pages:
         style: letter
         title: Milas Tagebuch, Freitag
         paragraphs:
-          - Heute sind wir zur Scheune gegangen. Dort ist das Gras sehr hoch gewachsen, und überall sind Bienen geflogen. Zuerst haben wir laut gerufen. Keine Antwort! Dann hat Jonas eine Spinne auf seinem Arm entdeckt und kein Wort mehr gesagt. Zum Glück! Denn endlich war es ganz still, und plötzlich habe ich es gehört …
+          - Heute sind wir zur Scheune gegangen. Vor der Tür wachsen viele Blumen, und überall summen Bienen. Zuerst haben wir laut gerufen. Keine Antwort! Dann hat Jonas eine Spinne auf seinem Arm entdeckt und kein Wort mehr gesagt. Zum Glück! Denn endlich war es ganz still, und plötzlich habe ich es gehört …
       - type: box
         kind: phrases
         title: Spannend erzählen
@@ -385,7 +385,7 @@ audioExercises:
     title: Ein Anruf bei Papa
     lines:
       - { speaker: herr-winkler, text: "Hallo, Jonas! Hast du gut geschlafen?" }
-      - { speaker: jonas, text: "Nur bis fünf, dann hat der Hahn geschrien. Danach habe ich im Stall geholfen, und eine Ente hat in meinem Eimer gebadet." }
+      - { speaker: jonas, text: "Nur bis fünf, dann hat der Hahn gekräht. Danach habe ich im Stall geholfen, und eine Ente hat in meinem Eimer gebadet." }
       - { speaker: herr-winkler, text: "Und wie hat das Frühstück geschmeckt?" }
       - { speaker: jonas, text: "Das musst du die Ziege fragen, Papa. Sie hat mein Brot gefressen!" }
       - { speaker: herr-winkler, text: "Dann pass morgen gut auf! Ziegen mögen übrigens auch Socken." }
@@ -400,7 +400,7 @@ audioExercises:
   - id: a2-1-m2-fragen-an-bauer-huber
     title: Fragen an Bauer Huber
     lines:
-      - { speaker: narrator, text: "Am Donnerstag besucht Mila Bauer Huber. Er ist Omas Nachbar und arbeitet von früh bis spät draußen. Vielleicht hat er das Huhn gesehen." }
+      - { speaker: narrator, text: "Am Donnerstag geht Mila zu Bauer Huber. Er ist Omas Nachbar und arbeitet von früh bis spät draußen. Vielleicht hat er das Huhn gesehen." }
       - { speaker: mila, text: "Wir suchen Berta schon seit drei Tagen." }
       - { speaker: bauer-huber, text: "Ist sie braun? Dann habe ich sie vor einer Stunde gesehen." }
       - { speaker: mila, text: "Wo denn? Hier auf dem Feld?" }
@@ -487,7 +487,7 @@ videos:
       - layout: sentences
         heading: "Trennbare Verben: ge in der Mitte"
         steps:
-          - { say: Ich bin früh aufgestanden. Hier stehen sie in der Mitte., tiles: [Ich, bin, früh, auf_ge_standen.], picture: noto:alarm-clock }
+          - { say: Ich bin früh aufgestanden. Hier stehen G und E in der Mitte., tiles: [Ich, bin, früh, auf_ge_standen.], picture: noto:alarm-clock }
           - { say: "Hier auch: Ich habe mein Nest aufgeräumt.", tiles: [Ich, habe, mein Nest, auf_ge_räumt.], picture: noto:broom }
       - layout: sentences
         heading: "Kein ge: be-, ver-, -ieren"
@@ -558,7 +558,7 @@ selfChecks:
         answer: Seit einem Jahr.
       - id: a2-1-m2-q6
         type: build
-        prompt: Wann ist das passiert?
+        prompt: Wann war der Unfall?
         tiles: [Das, ist, vor, zwei, Tagen, passiert.]
         answer: Das ist vor zwei Tagen passiert.
   - statement: Ich kann Tiere auf dem Bauernhof nennen.

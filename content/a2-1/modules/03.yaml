@@ -8,7 +8,7 @@ guests:
   - { id: herr-keita, name: Herr Keita, voice: elderlyMan, picture: noto:man-dark-skin-tone }
   - { id: verkaeuferin, name: Verkäuferin, voice: woman, picture: noto:woman-office-worker-light-skin-tone }
   - { id: ansage, name: Ansage, voice: woman, picture: noto:loudspeaker }
-  - { id: nele, name: Nele, voice: girl, picture: noto:child-medium-light-skin-tone }
+  - { id: nele, name: Nele, voice: girl, picture: noto:girl-medium-dark-skin-tone }
 
 words:
   - id: zug
@@ -167,7 +167,7 @@ pages:
         instruction: Lies. Wo steht das Verb nach weil?
         paragraphs:
           - David und Felix wollen nach Basel, weil ihr Vater bald Geburtstag hat. Aber wie kommen sie dorthin? Felix möchte fliegen, weil ein Flugzeug so schnell ist. David nimmt den Zug, weil er unterwegs gern Schach spielt.
-          - „Dein Zug ist doch eine Schildkröte!“, lacht Felix. Turbo frisst ruhig seinen Salat. „Wollen wir wetten?“, fragt David.
+          - „Dein Zug ist langsam wie eine Schildkröte!“, lacht Felix. Davids Schildkröte Turbo frisst ruhig weiter. „Wollen wir wetten?“, fragt David.
       - type: box
         kind: grammar
         title: Warum? Weil …
@@ -271,7 +271,7 @@ pages:
         audioExercise: a2-1-m3-felix-ruft-an
         items:
           - { statement: Felix ist schon in Basel., isTrue: false }
-          - { statement: "Es gibt Nebel, deshalb startet kein Flugzeug.", isTrue: true }
+          - { statement: "Es ist neblig, deshalb startet kein Flugzeug.", isTrue: true }
           - { statement: Felix muss noch zwei Stunden warten., isTrue: true }
       - type: sentences
         instruction: Schreib den zweiten Satz mit deshalb.
@@ -315,7 +315,7 @@ pages:
       - type: gaps
         instruction: Wohin reisen die Fahrgäste? Ergänze nach, in oder an.
         items:
-          - Ein Opa fährt [nach] Zürich.
+          - Ein Mann fährt [nach] Zürich.
           - Eine Klasse will [an] den Rhein.
           - Ein Paar reist [in] die Türkei.
           - Eine Frau muss [nach] Österreich.
@@ -384,7 +384,7 @@ audioExercises:
       - { speaker: david, text: "Pass auf, Felix: Wir gehen beide um acht Uhr aus dem Haus." }
       - { speaker: felix, text: "Gut, David. Mein Flugzeug startet um elf. Und wo ist das Ziel? Bei Papa im Büro?" }
       - { speaker: david, text: "Nein, in seiner Wohnung, weil er an dem Tag nicht arbeitet." }
-      - { speaker: felix, text: "Und der Verlierer bezahlt ein Eis?" }
+      - { speaker: felix, text: "Und der Verlierer bezahlt das Eis?" }
       - { speaker: david, text: "Nein, Felix, er trägt die Koffer. Auch auf der Reise nach Hause!" }
   - id: a2-1-m3-am-schalter
     title: Am Schalter
@@ -399,7 +399,7 @@ audioExercises:
     title: Papas Plan
     lines:
       - { speaker: herr-keita, text: "Hallo, David, hier ist Papa! Ich habe schon einen Plan für eure Woche in Basel. Am zweiten Mai feiern wir meinen Geburtstag." }
-      - { speaker: herr-keita, text: "Am dritten Mai besuchen wir ein Museum, weil du Maschinen so magst. Am vierten Mai fahren wir zum Zoo." }
+      - { speaker: herr-keita, text: "Am dritten Mai besuchen wir ein Museum, weil du Maschinen so magst. Am vierten Mai gehen wir in den Zoo." }
       - { speaker: herr-keita, text: "Und am siebten Mai spielen wir Basketball. Bring also deine Sportschuhe mit! Dieses Mal gewinne ich bestimmt." }
   - id: a2-1-m3-durchsage-in-frankfurt
     title: Durchsage in Frankfurt
@@ -524,7 +524,7 @@ videos:
       - layout: cards
         heading: Ans Wasser
         steps:
-          - { say: "Du willst zum Wasser? Dann fährst du an den Rhein.", text: "_an_ {der:den} Rhein", picture: own:fluss }
+          - { say: "Du willst ans Wasser? Dann fährst du an den Rhein.", text: "_an_ {der:den} Rhein", picture: own:fluss }
           - { say: Oder an die Nordsee., text: "_an_ {die:die} Nordsee", picture: noto:seal }
           - { say: Oder einfach ans Meer., text: "{das:ans} Meer", picture: noto:water-wave }
       - layout: mascot

@@ -23,7 +23,7 @@ words:
     lemma: Wald
     plural: Wälder
     example: Geht nicht allein in den Wald!
-    translations: { en: "forest, wood" }
+    translations: { en: forest }
     picture: own:wald
   - id: taschenlampe
     article: die
@@ -159,7 +159,7 @@ pages:
         instruction: Hör zu und ergänze.
         audioExercise: a2-1-m4-vier-regeln
         style: poster
-        title: Herrn Kellers Lagerregeln
+        title: Unsere Regeln im Zeltlager
         paragraphs:
           - Geht nie allein in den [Wald]!
           - Badet nur am [Nachmittag] im See!
@@ -184,7 +184,7 @@ pages:
           - { left: die Schokolade, right: in die Dose }
           - { left: das Handtuch, right: an den Baum }
       - type: gaps
-        instruction: Wo oder wohin? Ergänze das, dem, den oder der.
+        instruction: Wo oder wohin? Ergänze je einmal das, dem, den und der.
         items:
           - Mila springt in [den] See.
           - Amira liest auf [der] Wiese.
@@ -263,13 +263,13 @@ pages:
           - { statement: Der Schatten hat vier Beine., isTrue: true }
           - { statement: Die Mädchen laufen in den Wald., isTrue: false }
       - type: pictures
-        instruction: Wo sind sie in der Nacht? Ergänze dem, der oder den.
+        instruction: Wo sind Mond, Pilz und Stern? Ergänze dem, der oder den.
         items:
           - { picture: noto:crescent-moon, caption: "hinter [der] Wolke" }
           - { picture: noto:mushroom, caption: "unter [den] Bäumen" }
           - { picture: noto:star, caption: "über [dem] Wald" }
       - type: write
-        instruction: Wer war im Lager? Was hat er dort gesucht? Vermute.
+        instruction: Wer war bei den Zelten? Was hat er dort gesucht? Vermute.
         example: Das war vielleicht … Er hat bestimmt …
 
   - number: 25
@@ -359,7 +359,7 @@ pages:
         picture: noto:bus
         items:
           - Der [Kompass] liegt jetzt auf dem Tisch.
-          - Die Taschenlampe hat Frau Sommer ins [Regal] gestellt.
+          - Die Taschenlampe steht im [Regal].
           - In Davids Tasche sind zwanzig [Steine].
       - type: selfCheck
 
@@ -493,13 +493,13 @@ videos:
       - layout: table
         heading: Immer mit Akkusativ
         steps:
-          - { say: "Nach diesen Wörtern steht immer der Akkusativ: durch den Fluss.", row: [durch, "{der:den} Fluss"] }
+          - { say: "Nach diesen Wörtern steht immer der Akkusativ: durch den Park.", row: [durch, "{der:den} Park"] }
           - { say: Um die Kirche., row: [um, "{die:die} Kirche"] }
           - { say: Ohne das Zelt., row: [ohne, "{das:das} Zelt"] }
       - layout: mascot
         pose: puzzled
         steps:
-          - { say: Zurück muss ich gegen den Wind fliegen. Ich nehme den Bus!, text: "_gegen_ {der:den} Wind", picture: noto:wind-face }
+          - { say: Zurück muss ich gegen den Wind fliegen. Da nehme ich den Bus!, text: "_gegen_ {der:den} Wind", picture: noto:wind-face }
   - id: a2-1-m4-musste-konnte-durfte
     title: musste, konnte, durfte
     scenes:
@@ -527,7 +527,7 @@ selfChecks:
       - id: a2-1-m4-q1
         type: choice
         prompt: Wohin geht ihr?
-        options: [Im Wald., In den Wald., Aus dem Wald.]
+        options: [Im Wald., In den Wald., Hinter dem Wald.]
         answer: In den Wald.
       - id: a2-1-m4-q2
         type: build
@@ -538,8 +538,8 @@ selfChecks:
     questions:
       - id: a2-1-m4-q3
         type: choice
-        prompt: Wir wandern ohne … Kompass. Was fehlt?
-        options: [der, einem, einen]
+        prompt: Wir wandern durch … Wald. Was fehlt?
+        options: [ein, einem, einen]
         answer: einen
       - id: a2-1-m4-q4
         type: build

@@ -14,7 +14,7 @@ words:
     plural: Meere
     example: Das Meer ist heute kälter als gestern.
     translations: { en: sea }
-    picture: noto:water-wave
+    picture: own:meer
   - id: hafen
     article: der
     lemma: Hafen
@@ -256,7 +256,7 @@ pages:
         items:
           - { question: Wann surft man am besten?, options: [um neun, um elf, um drei], answer: um drei }
           - { question: Was kostet am meisten?, options: [Tauchen, Surfen, Segeln], answer: Tauchen }
-          - { question: Wo sind noch mehr Plätze frei?, options: [beim Surfen, beim Segeln], answer: beim Segeln }
+          - { question: Wo sind mehr Plätze frei?, options: [beim Surfen, beim Segeln], answer: beim Segeln }
       - type: gaps
         instruction: Ergänze die richtige Form.
         picture: noto:tropical-fish
@@ -300,8 +300,8 @@ pages:
         instruction: Wo ist Jonas’ Badehose? Hör zu und kreuze an.
         audioExercise: a2-1-m5-nach-dem-sturm
         items:
-          - { question: Das glaubt Lena., options: [im Bad, im Koffer, am Strand], answer: am Strand }
-          - { question: Da ist sie wirklich., options: [in England, im Baum, im Boot], answer: im Baum }
+          - { question: Was glaubt Lena?, options: [im Bad, im Koffer, am Strand], answer: am Strand }
+          - { question: Wo ist sie wirklich?, options: [in England, im Baum, im Boot], answer: im Baum }
       - type: sentences
         instruction: Was denkt Jonas jetzt? Beginne mit „Er denkt, dass …“.
         items:
@@ -442,7 +442,7 @@ videos:
         heading: als oder wie?
         steps:
           - { say: "Bei einem Unterschied sagst du: Der Hai ist größer als der Krebs.", tiles: [Der Hai, ist, größer, _als_, der Krebs.], picture: noto:shark }
-          - { say: "Ohne Unterschied sagst du: Der Delfin ist so groß wie der Hai.", tiles: [Der Delfin, ist, _so_, groß, _wie_, der Hai.], picture: noto:dolphin }
+          - { say: "Hier sind beide gleich: Der Delfin ist so groß wie der Hai.", tiles: [Der Delfin, ist, _so_, groß, _wie_, der Hai.], picture: noto:dolphin }
       - layout: mascot
         pose: celebrating
         steps:
@@ -452,7 +452,7 @@ videos:
     scenes:
       - layout: mascot
         steps:
-          - { say: Drei Tiere machen ein Rennen im Meer. Wer gewinnt?, text: Wer gewinnt?, picture: noto:trophy }
+          - { say: Drei Tiere schwimmen um die Wette. Wer gewinnt?, text: Wer gewinnt?, picture: noto:trophy }
       - layout: cards
         heading: Wer schwimmt am schnellsten?
         steps:
@@ -462,8 +462,8 @@ videos:
       - layout: table
         heading: Achtung!
         steps:
-          - { say: "Nach einem T brauchst du ein E: alt, älter, am ältesten.", row: [alt, älter, am ält_esten_] }
-          - { say: "Zwei Formen sind besonders: groß, größer, am größten.", row: [groß, größer, am _größten_] }
+          - { say: "Nach T kommt meistens ein E dazu: alt, älter, am ältesten.", row: [alt, älter, am ält_esten_] }
+          - { say: "Diese Formen sind anders: groß, größer, am größten.", row: [groß, größer, am _größten_] }
           - { say: "Hoch, höher, am höchsten.", row: [hoch, höher, am _höchsten_] }
       - layout: mascot
         pose: celebrating
@@ -482,7 +482,7 @@ videos:
           - { say: Brot esse ich lieber als Äpfel., text: _lieber_, picture: noto:bread }
           - { say: Und Kekse esse ich am liebsten., text: am _liebsten_, picture: noto:cookie }
       - layout: table
-        heading: Drei Wörter ohne Regel
+        heading: Drei Ausnahmen
         steps:
           - { say: "Diese Formen musst du lernen. Sprich nach: gern, lieber, am liebsten.", row: [gern, _lieber_, am _liebsten_] }
           - { say: "Gut, besser, am besten.", row: [gut, _besser_, am _besten_] }

@@ -4,7 +4,7 @@ title: Zu Gast in Wien
 picture: noto:ferris-wheel
 
 guests:
-  - { id: tante-nadia, name: Tante Nadia, voice: woman, picture: noto:woman-cook-medium-skin-tone }
+  - { id: tante-nadia, name: Tante Nadia, voice: woman, picture: noto:woman-medium-skin-tone }
   - { id: onkel-omar, name: Onkel Omar, voice: man, picture: noto:man-medium-skin-tone }
   - { id: herr-franz, name: Herr Franz, voice: elderlyMan, picture: own:kellner }
   - { id: frau-gruber, name: Frau Gruber, voice: elderlyWoman, picture: noto:old-woman-medium-light-skin-tone }
@@ -39,7 +39,7 @@ words:
     lemma: vegetarisch
     example: Die Suppe ist vegetarisch, also ohne Fleisch.
     translations: { en: vegetarian }
-    picture: noto:broccoli
+    picture: own:vegetarisch
   - id: kellner
     article: der
     lemma: Kellner
@@ -159,7 +159,7 @@ pages:
         instruction: Hör zu und ergänze.
         audioExercise: a2-1-m6-die-tageskarte
         style: poster
-        title: Restaurant Donaustern
+        title: Restaurant Zimtstern
         paragraphs:
           - Nadia und Omar begrüßen Sie herzlich!
           - Linsensuppe mit [Zitrone] – 5 €
@@ -325,7 +325,7 @@ pages:
         style: letter
         picture: noto:ferris-wheel
         paragraphs:
-          - Hallo David, Onkel Omar hat uns in den Prater eingeladen, als Entschuldigung für die Torte. Das Riesenrad ist fast 65 Meter hoch! Von oben habe ich Mila den Stephansdom und die Donau gezeigt. Ich bin immer ein bisschen traurig, wenn ich aus Wien abfahre. Aber Lindenbrück fehlt mir auch, wenn ich hier bin. Ich glaube, dass man an zwei Orten zu Hause sein kann. Du kennst das ja!
+          - Hallo David, Onkel Omar hat uns in den Prater eingeladen, als Entschuldigung für die Torte. Das Riesenrad ist fast 65 Meter hoch! Von oben habe ich Mila den Stephansdom und die Donau gezeigt. Ich bin immer ein bisschen traurig, wenn ich aus Wien wegfahre. Aber Lindenbrück fehlt mir auch, wenn ich hier bin. Ich glaube, dass man an zwei Orten zu Hause sein kann. Du kennst das ja!
       - type: pictures
         instruction: Was kostet das? Was gibt Onkel Omar? Hör zu und ergänze.
         audioExercise: a2-1-m6-zahlen-bitte
@@ -407,7 +407,7 @@ audioExercises:
     title: Der Einkaufszettel
     lines:
       - { speaker: mila, text: "Amira, ich verstehe den Einkaufszettel nicht. Was sind denn Erdäpfel?" }
-      - { speaker: amira, text: "Das sind Kartoffeln, Mila. Du sagst in Wien Paradeiser, wenn du Tomaten möchtest. Und du bekommst Brötchen, wenn du Semmeln bestellst." }
+      - { speaker: amira, text: "Das sind Kartoffeln, Mila. In Wien sagst du Paradeiser, wenn du Tomaten möchtest. Und du bekommst Brötchen, wenn du Semmeln bestellst." }
       - { speaker: mila, text: "Hier steht noch: Eier für Palatschinken. Aber du isst doch keinen Schinken!" }
       - { speaker: amira, text: "Keine Sorge, Palatschinken sind Pfannkuchen, ganz ohne Fleisch." }
       - { speaker: mila, text: "Ich spreche seit zwölf Jahren Deutsch, und jetzt brauche ich ein Wörterbuch!" }
@@ -470,7 +470,7 @@ videos:
         heading: Sache und Person
         steps:
           - { say: Was bringt er? Die Suppe. Die Sache steht im Akkusativ., tiles: [Er, bringt, _die Suppe_.], picture: noto:pot-of-food }
-          - { say: Wem bringt er die Suppe? Dem Gast. Die Person steht im Dativ., tiles: [Er, bringt, _dem Gast_, die Suppe.], picture: noto:man }
+          - { say: Wem bringt er die Suppe? Dem Gast. Die Person steht hier im Dativ., tiles: [Er, bringt, _dem Gast_, die Suppe.], picture: noto:man }
       - layout: table
         heading: Zuerst die Person, dann die Sache
         columns: ["–", Wem?, Was?]
