@@ -77,7 +77,7 @@ words:
     lemma: Mathematik
     example: Am Montag haben wir zwei Stunden Mathematik.
     translations: { en: maths }
-    picture: noto:abacus
+    picture: own:mathematik
   - id: pausenbrot
     article: das
     lemma: Pausenbrot
@@ -96,7 +96,7 @@ words:
     lemma: kochen
     example: Am Abend kochen wir eine Suppe.
     translations: { en: to cook }
-    picture: noto:cooking
+    picture: own:kochen
   - id: fernsehen
     lemma: fernsehen
     example: Möchtest du lesen oder fernsehen?
@@ -174,7 +174,7 @@ pages:
           - ["7:15", Viertel _nach_ sieben]
           - ["7:30", _halb_ acht]
           - ["7:45", Viertel _vor_ acht]
-        lines: ["1:00: Es ist eins. Es ist ein Uhr."]
+        lines: ["1:00 = eins oder ein Uhr", "13:30 = dreizehn Uhr dreißig"]
       - type: pictures
         instruction: Was zeigen die Uhren? Schreib die Zahl als Wort.
         items:
@@ -236,7 +236,7 @@ pages:
     audioExercises: [a1-2-m1-der-mittwoch, a1-2-m1-wann-hast-du-zeit]
     blocks:
       - type: text
-        style: poster
+        style: letter
         instruction: Hör zu und ergänze.
         audioExercise: a1-2-m1-der-mittwoch
         title: "Stundenplan 6b: Mittwoch"
@@ -264,13 +264,13 @@ pages:
           - { question: Sie macht Hausaufgaben, options: [bis zwei, bis drei], answer: bis drei }
           - { question: Sie besucht Mila, options: [um vier, um halb vier], answer: um halb vier }
       - type: gaps
-        instruction: Um, am, von oder bis? Ergänze.
+        instruction: „Um“, „am“, „von“ oder „bis“? Ergänze.
         items:
           - Jonas isst das Pausenbrot schon [um] acht Uhr.
-          - Wir haben [am] Donnerstag Kunst und Erdkunde.
+          - Kunst und Erdkunde haben wir immer [am] Donnerstag.
           - Mila macht [von] vier [bis] fünf Uhr Hausaufgaben.
       - type: write
-        instruction: Du machst den Stundenplan! Wie ist dein Lieblingstag?
+        instruction: Du machst den Stundenplan! Was hast du wann?
         example: Am Freitag habe ich von zehn bis zwölf Uhr Kunst.
 
   - number: 7
@@ -310,7 +310,7 @@ pages:
         items:
           - { statement: "Zuerst badet Mila.", isTrue: false }
           - { statement: "Sie sieht dreißig Minuten fern.", isTrue: true }
-          - { statement: "Um 20:30 Uhr macht sie das Licht aus.", isTrue: true }
+          - { statement: "Um neun Uhr ist das Licht schon aus.", isTrue: true }
       - type: write
         instruction: Was machst du am Abend? Schreib drei Sätze.
         example: Zuerst esse ich. Dann … Danach …
@@ -334,7 +334,7 @@ pages:
         picture: noto:school
         items:
           - { question: "Wie spät ist es?", options: ["8:20 Uhr", "7:40 Uhr"], answer: "7:40 Uhr" }
-          - { question: "Wer ist noch da?", options: [Frau Sommer, Herr Keller], answer: Herr Keller }
+          - { question: "Wer ist auch da?", options: [Frau Sommer, Herr Keller], answer: Herr Keller }
           - { question: "Heute ist", options: [Samstag, Sonntag], answer: Samstag }
       - type: gaps
         instruction: Erzähl die Geschichte. Ergänze.
@@ -354,7 +354,7 @@ pages:
           - Entschuldigung, ich bin zu spät.
           - Das macht nichts.
       - type: speak
-        instruction: Macht ein Interview über euren Morgen.
+        instruction: Was macht ihr am Morgen? Fragt und antwortet.
         bubbles: [Wann gehst du in die Schule?, Um halb acht. Und du?]
 
   - number: 9
@@ -386,7 +386,7 @@ audioExercises:
   - id: a1-2-m1-wer-kommt-wann
     title: Wer kommt wann?
     lines:
-      - { speaker: fips, text: "Hier oben sehe ich alles. Um halb acht kommt Frau Sommer." }
+      - { speaker: fips, text: "Von hier oben sehe ich alles. Um halb acht kommt Frau Sommer." }
       - { speaker: fips, text: "Amira ist um Viertel vor acht da. Jonas kommt um fünf vor acht." }
       - { speaker: fips, text: "Jetzt ist es Viertel nach acht. Und wer läuft da so schnell? Mila!" }
       - { speaker: mila, text: "Entschuldigung! Mein Wecker hat noch Ferien!" }
@@ -397,7 +397,7 @@ audioExercises:
       - { speaker: mila, text: "Nein, ich bin so müde." }
       - { speaker: robo, text: "Gut. Ich mache Musik an." }
       - { speaker: mila, text: "Wie schön, ein Schlaflied! Ich schlafe weiter." }
-      - { speaker: robo, text: "Oh, das Lied ist falsch. Jetzt bin ich auch müde." }
+      - { speaker: robo, text: "Ein Schlaflied? Oh nein! Jetzt bin ich auch müde." }
       - { speaker: narrator, text: "Und um sieben Uhr schläft Robo ein." }
   - id: a1-2-m1-der-mittwoch
     title: Was haben wir am Mittwoch?
@@ -549,7 +549,7 @@ selfChecks:
       - id: a1-2-m1-q2
         type: build
         prompt: Wie spät ist es?
-        tiles: [Es, ist, Viertel, nach, drei.]
+        tiles: [Es, ist, Viertel nach, drei.]
         answer: Es ist Viertel nach drei.
   - statement: Ich kann meinen Tag beschreiben.
     questions:

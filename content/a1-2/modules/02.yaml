@@ -20,7 +20,7 @@ words:
     plural: Bäder
     example: Meine Zahnbürste ist im Bad.
     translations: { en: bathroom }
-    picture: noto:bathtub
+    picture: own:bad
   - id: toilette
     article: die
     lemma: Toilette
@@ -53,7 +53,7 @@ words:
     plural: Sofas
     example: Der Hund schläft auf dem Sofa.
     translations: { en: sofa }
-    picture: noto:couch-and-lamp
+    picture: own:sofa
   - id: teppich
     article: der
     lemma: Teppich
@@ -112,7 +112,7 @@ words:
     lemma: putzen
     example: Am Samstag putzen wir die Wohnung.
     translations: { en: to clean }
-    picture: noto:broom
+    picture: own:putzen
   - id: fenster
     article: das
     lemma: Fenster
@@ -193,14 +193,14 @@ pages:
           - { statement: "Die Familie isst im Wohnzimmer.", isTrue: false }
           - { statement: "Milas Lieblingsplatz ist der Garten.", isTrue: true }
       - type: gaps
-        instruction: Im oder in der? Ergänze.
+        instruction: „Im“ oder „in der“? Ergänze.
         items:
           - Ich dusche [im] Bad.
           - Wir kochen [in der] Küche.
           - Fips singt [im] Garten.
           - Wir lernen [in der] Schule.
       - type: speak
-        instruction: Spielt ohne Worte vor und ratet den Raum.
+        instruction: Wo bist du? Spiel Pantomime. Die anderen raten.
         bubbles: ["Du kochst. Bist du in {die:der} Küche?", "Ja, genau!"]
 
   - number: 11
@@ -235,7 +235,7 @@ pages:
           - { picture: noto:notebook, caption: "unter dem [Teppich]" }
           - { picture: noto:watch, caption: "[an] der Lampe" }
       - type: gaps
-        instruction: Dem oder der? Ergänze.
+        instruction: „Dem“ oder „der“? Ergänze.
         items:
           - Bruno schläft auf [dem] Sofa.
           - Emma sitzt auf [dem] Teppich.
@@ -277,7 +277,7 @@ pages:
           - { question: Lenas Schlüssel ist, options: [rot, blau], answer: rot }
           - { question: Im Schrank ist, options: [seine Kamera, seine Schokolade], answer: seine Schokolade }
       - type: gaps
-        instruction: Ergänze sein, seine, ihr oder ihre.
+        instruction: Ergänze „sein“, „seine“, „ihr“ oder „ihre“.
         items:
           - "Amiras Bild: [ihr] Bild"
           - "Davids Lampe: [seine] Lampe"
@@ -299,9 +299,9 @@ pages:
         audioExercise: a1-2-m2-der-putzplan
         title: "Putzplan: Opa kommt!"
         paragraphs:
-          - Lena muss die [Fenster] putzen.
+          - "[Lena] muss die Fenster putzen."
           - Mama muss die [Pflanzen] gießen.
-          - Papa muss das Geschirr spülen.
+          - "[Papa] muss das Geschirr spülen."
           - Jonas muss sein Zimmer [aufräumen].
           - Bruno muss [baden].
       - type: box
@@ -324,7 +324,7 @@ pages:
           - { question: David muss, options: [lernen, Klavier üben], answer: Klavier üben }
           - { question: Mila muss, options: [aufstehen, aufräumen], answer: aufstehen }
       - type: gaps
-        instruction: Ergänze die richtige Form von müssen.
+        instruction: Ergänze die richtige Form von „müssen“.
         items:
           - Du [musst] den Tisch decken.
           - Wir [müssen] Staub saugen.
@@ -343,7 +343,7 @@ pages:
         instruction: Lies. Warum muss Opa Karl warten? Unterstreiche zwei Gründe.
         picture: noto:anchor
         paragraphs:
-          - Um sechs Uhr steht Opa Karl an der Tür. Er drückt die Klingel – einmal, zweimal, dreimal. Aber die Klingel ist kaputt. Er klopft, aber der Fernseher im Wohnzimmer ist sehr laut. Zum Glück hört Bruno gut. Er bellt, und Jonas macht endlich auf.
+          - Um sechs Uhr steht Opa Karl an der Tür. Er klingelt – einmal, zweimal, dreimal. Aber die Klingel ist kaputt. Dann klopft er, aber der Fernseher im Wohnzimmer ist sehr laut. Zum Glück hört Bruno gut. Er bellt, und Jonas macht endlich auf.
       - type: sequence
         instruction: Was passiert dann? Hör zu und nummeriere.
         audioExercise: a1-2-m2-opa-hat-hunger
@@ -380,7 +380,7 @@ pages:
         audioExercise: a1-2-m2-flockes-haus
         picture: noto:rabbit
         items:
-          - { statement: "Sein Stall steht am Fenster.", isTrue: true }
+          - { statement: "Flockes Stall steht am Fenster.", isTrue: true }
           - { statement: "Flocke frühstückt in der Küche.", isTrue: true }
           - { statement: "Sein Schlafplatz ist auf dem Bett.", isTrue: false }
       - type: selfCheck
@@ -427,7 +427,7 @@ audioExercises:
       - { speaker: lena, text: "Und was machst du, Papa?" }
       - { speaker: herr-winkler, text: "Ich muss das Geschirr spülen. Und Jonas muss sein Zimmer aufräumen." }
       - { speaker: jonas, text: "Bruno hat es gut. Er hat frei." }
-      - { speaker: herr-winkler, text: "Oh nein! Bruno muss baden." }
+      - { speaker: herr-winkler, text: "Nein, nein! Bruno muss baden." }
   - id: a1-2-m2-keine-zeit
     title: Drei Nachrichten für Jonas
     lines:
@@ -464,13 +464,13 @@ videos:
         heading: Wo?
         steps:
           - { say: "Mila spielt im Garten.", text: "{der:im} Garten", picture: own:garten }
-          - { say: "Paul duscht im Bad.", text: "{das:im} Bad", picture: noto:bathtub }
+          - { say: "Paul duscht im Bad.", text: "{das:im} Bad", picture: own:bad }
           - { say: "Die Eltern sind in der Küche.", text: "in {die:der} Küche", picture: own:kueche }
       - layout: table
         heading: in + Dativ
         columns: ["Was?", "Wo?"]
         steps:
-          - { say: "Hör auf den Artikel: der Garten, im Garten.", row: ["{der:der} Garten", "{der:im} Garten"] }
+          - { say: "Achte auf den Artikel: der Garten, im Garten.", row: ["{der:der} Garten", "{der:im} Garten"] }
           - { say: "Das Bad, im Bad.", row: ["{das:das} Bad", "{das:im} Bad"] }
           - { say: "Aber: die Küche, in der Küche.", row: ["{die:die} Küche", "in {die:der} Küche"] }
           - say: Das ist der Dativ.

@@ -96,7 +96,7 @@ words:
     lemma: bezahlen
     example: Wir müssen an der Kasse bezahlen.
     translations: { en: to pay }
-    picture: noto:credit-card
+    picture: own:bezahlen
   - id: erdbeere
     article: die
     lemma: Erdbeere
@@ -173,7 +173,7 @@ pages:
           - { speaker: oma-helga, text: "Was möchten Sie?" }
           - { speaker: herr-keller, text: "Eine [Gurke] und sechs [Tomaten], bitte." }
           - { speaker: oma-helga, text: "Gern. Auch Karotten?" }
-          - { speaker: herr-keller, text: "Für 250 Euro? Das ist aber [teuer]!" }
+          - { speaker: herr-keller, text: "Für 250 Euro? Das ist aber [teuer]! Nein, danke." }
           - { speaker: oma-helga, text: "Mila! Auf dem Schild fehlt das Komma!" }
       - type: box
         kind: phrases
@@ -220,7 +220,7 @@ pages:
           - [wir, wollen]
           - [ihr, wollt]
           - ["sie, Sie", wollen]
-        lines: ["Höflich ist: Ich möchte …"]
+        lines: ["Höflich: Ich möchte …"]
       - type: match
         instruction: Pläne für das Schulfest. Hör zu und verbinde.
         audioExercise: a1-2-m3-wer-will-was
@@ -231,7 +231,7 @@ pages:
           - { left: David will, right: das Geld zählen. }
           - { left: Jonas will, right: den Kuchen verkaufen. }
       - type: gaps
-        instruction: Ergänze die richtige Form von wollen.
+        instruction: Ergänze die richtige Form von „wollen“.
         items:
           - "[Willst] du ein Croissant?"
           - Paul [will] den Korb tragen.
@@ -276,7 +276,7 @@ pages:
           - { question: Die Waage zeigt, options: [590 g, 950 g, 915 g], answer: 950 g }
           - { question: Er bezahlt, options: ["1,70 €", "1,17 €", "7,10 €"], answer: "1,70 €" }
       - type: gaps
-        instruction: Viel oder viele? Ergänze.
+        instruction: „Viel“ oder „viele“? Ergänze.
         items:
           - Wie [viele] Dosen sind das?
           - Wie [viel] wiegt Bruno?
@@ -314,6 +314,7 @@ pages:
           - [kaufen, Kauf!, Kauf_t_!, Kauf_en Sie_!]
           - [nehmen, N_imm_!, Nehm_t_!, Nehm_en Sie_!]
           - [essen, _Iss_!, Ess_t_!, Ess_en Sie_!]
+        lines: ["Achtung: du wäschst – W_a_sch! / du fährst – F_a_hr!"]
       - type: sentences
         instruction: Was ruft der Verkäufer? Schreib Sätze im Imperativ.
         items:
@@ -352,10 +353,10 @@ pages:
       - type: pictures
         instruction: Was braucht man? Ergänze.
         items:
-          - { picture: noto:lemon, caption: "[Zitronen] für Limonade" }
-          - { picture: noto:potato, caption: "[Kartoffeln] für Pommes" }
-          - { picture: noto:honey-pot, caption: "[Honig] für Lebkuchen" }
-          - { picture: noto:strawberry, caption: "[Erdbeeren] für Marmelade" }
+          - { picture: noto:lemon, caption: "3 [Zitronen] für Limonade" }
+          - { picture: noto:potato, caption: "8 [Kartoffeln] für Pommes" }
+          - { picture: noto:honey-pot, caption: "1 Glas [Honig] für Lebkuchen" }
+          - { picture: noto:strawberry, caption: "50 [Erdbeeren] für Marmelade" }
       - type: write
         instruction: Was isst man in deinem Land gern? Was braucht man?
         example: In Österreich isst man gern Apfelstrudel. Man braucht Äpfel und Mehl.
@@ -381,7 +382,7 @@ audioExercises:
       - { speaker: oma-helga, text: "Der Markt fängt gleich an. Mila, schreibst du bitte die Preise auf? Eine Gurke kostet neunzig Cent." }
       - { speaker: mila, text: "Und der Salat?" }
       - { speaker: oma-helga, text: "Er kostet einen Euro zwanzig. Ein Kilo Tomaten kostet drei Euro achtzig." }
-      - { speaker: mila, text: "Nicht so schnell, Oma! Was kosten die Karotten?" }
+      - { speaker: mila, text: "Nicht so schnell, Oma! Und ein Kilo Karotten?" }
       - { speaker: oma-helga, text: "Zwei Euro fünfzig." }
       - { speaker: mila, text: "Zwei, fünf, null. Fertig!" }
   - id: a1-2-m3-karotten-aus-gold
@@ -391,7 +392,7 @@ audioExercises:
       - { speaker: oma-helga, text: "Was möchten Sie?" }
       - { speaker: herr-keller, text: "Eine Gurke und sechs Tomaten, bitte." }
       - { speaker: oma-helga, text: "Gern. Auch Karotten?" }
-      - { speaker: herr-keller, text: "Für zweihundertfünfzig Euro? Das ist aber teuer!" }
+      - { speaker: herr-keller, text: "Für zweihundertfünfzig Euro? Das ist aber teuer! Nein, danke." }
       - { speaker: oma-helga, text: "Mila! Auf dem Schild fehlt das Komma!" }
   - id: a1-2-m3-wer-will-was
     title: Wer will was machen?
@@ -564,16 +565,16 @@ selfChecks:
     questions:
       - id: a1-2-m3-q5
         type: choice
-        prompt: Du hast einen Korb für deinen Bruder. Was sagst du?
+        prompt: Dein Bruder geht einkaufen. Was sagst du?
         options: [Nimmst bitte den Korb!, Nehmen Sie den Korb!, Nimm bitte den Korb!]
         answer: Nimm bitte den Korb!
   - statement: Ich kann sagen, was ich machen will.
     questions:
       - id: a1-2-m3-q6
         type: choice
-        prompt: Dein Vater nimmt den Korb und das Geld. Was will er machen?
-        options: [Er will einkaufen., Er wollt einkaufen., Er willst einkaufen.]
-        answer: Er will einkaufen.
+        prompt: Du nimmst den Korb und das Geld. Was willst du machen?
+        options: [Ich will einkaufen., Ich wollen einkaufen., Ich willst einkaufen.]
+        answer: Ich will einkaufen.
       - id: a1-2-m3-q7
         type: build
         prompt: Was wollt ihr am Sonntag machen?

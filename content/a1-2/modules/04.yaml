@@ -191,7 +191,7 @@ pages:
           - { left: Frau Sommer nimmt, right: das Kleid. }
           - { left: Jonas nimmt, right: den Pullover. }
       - type: gaps
-        instruction: Ergänze die Formen von welcher und dieser.
+        instruction: Ergänze die Formen von „welcher“ und „dieser“.
         items:
           - "[Welches] T-Shirt ist neu? – [Dieses] hier."
           - "[Welche] Hose möchtest du? – [Diese] hier."
@@ -207,7 +207,7 @@ pages:
     audioExercises: [a1-2-m4-ein-stein-im-stiefel]
     blocks:
       - type: dialogue
-        instruction: Lest. Was bedeuten ihn, sie und es hier?
+        instruction: Lest. Was bedeuten die Pronomen?
         lines:
           - { speaker: oma-helga, text: "Diese Sachen sind fünfzig Jahre alt. Wie findet ihr den Hut?" }
           - { speaker: mila, text: "Ich finde _ihn_ toll! Und die Tasche!" }
@@ -231,7 +231,7 @@ pages:
           - { question: Im Stiefel ist, options: [ein Stein, eine Maus, ein Ring], answer: ein Ring }
           - { question: Oma sucht schon, options: [30 Jahre, 13 Jahre, 3 Tage], answer: 30 Jahre }
       - type: gaps
-        instruction: Ergänze ihn, sie oder es.
+        instruction: Ergänze „ihn“, „sie“ oder „es“.
         picture: noto:top-hat
         items:
           - Der Mantel ist warm. Amira zieht [ihn] an.
@@ -281,7 +281,7 @@ pages:
           - { statement: "Die Größe ist genau richtig.", isTrue: true }
           - { statement: "David findet die Farbe langweilig.", isTrue: false }
       - type: gaps
-        instruction: Gefällt oder gefallen? Ergänze.
+        instruction: „Gefällt“ oder „gefallen“? Ergänze.
         items:
           - Die Jacke [gefällt] mir.
           - "[Gefallen] dir die Schuhe?"
@@ -317,7 +317,7 @@ pages:
           - { question: Seine Hose ist jetzt, options: [hellblau, lila], answer: lila }
           - { question: Amira braucht, options: [die Socke, das Hemd], answer: die Socke }
       - type: sentences
-        instruction: Verbinde die Sätze mit denn.
+        instruction: Verbinde die Sätze mit „denn“.
         items:
           - { prompt: Ich mag den Rock. Er ist lila., answer: "Ich mag den Rock, denn er ist lila." }
           - { prompt: Jonas wäscht die Socken. Sie stinken., answer: "Jonas wäscht die Socken, denn sie stinken." }
@@ -352,7 +352,7 @@ pages:
         picture: noto:newspaper
         title: Eine Socke macht Mode
         paragraphs:
-          - "Freitag, fünf Uhr: Die Aula ist voll. David ist nervös, denn sein Hemd ist rosa. Da ziehen seine Freunde ihre Jacken und Mäntel aus. Überraschung! Alle T-Shirts sind auch rosa. Das ist Amiras Plan: eine Socke, eine Waschmaschine und zwanzig T-Shirts. David lacht und tanzt sogar. Und Herr Keller? Er möchte die Socke jetzt auch haben."
+          - "Freitag, fünf Uhr: Die Aula ist voll. David ist nervös, denn sein Hemd ist rosa. Da ziehen seine Freunde ihre Jacken und Mäntel aus. Überraschung! Ihre T-Shirts sind auch alle rosa. Das ist Amiras Plan: eine Socke, eine Waschmaschine und zwanzig T-Shirts. David lacht und tanzt sogar. Und Herr Keller? Er möchte die Socke jetzt auch haben."
       - type: match
         instruction: Was passt zum Artikel? Verbinde.
         pairs:
@@ -426,7 +426,7 @@ audioExercises:
     lines:
       - { speaker: david, text: "Amira, ich bleibe morgen zu Hause, denn mein Hemd ist rosa." }
       - { speaker: amira, text: "Rosa ist doch schön! Und deine Hose ist hellblau, oder?" }
-      - { speaker: david, text: "Nicht mehr. Sie ist jetzt lila. So schauen mich alle an!" }
+      - { speaker: david, text: "Nicht mehr. Sie ist jetzt lila. Bestimmt lachen alle!" }
       - { speaker: amira, text: "Keine Angst, ich habe einen Plan. Ich brauche nur die Socke." }
       - { speaker: david, text: "Warum?" }
       - { speaker: amira, text: "Das sage ich nicht, denn es ist eine Überraschung." }
@@ -436,7 +436,7 @@ audioExercises:
       - { speaker: frau-sommer, text: "Herzlich willkommen! Zuerst kommt Mila. Sie trägt eine Mütze und Stiefel." }
       - { speaker: frau-sommer, text: "Amira zeigt einen Mantel. Ihr Schal ist drei Meter lang!" }
       - { speaker: frau-sommer, text: "Jonas trägt nur einen Handschuh. Ist das jetzt modern?" }
-      - { speaker: mila, text: "Nein, er sucht Nummer zwei noch!" }
+      - { speaker: mila, text: "Nein, er sucht noch Handschuh Nummer zwei!" }
       - { speaker: frau-sommer, text: "Und hier ist David!" }
       - { speaker: mila, text: "Du siehst cool aus, David! Achtung, Freunde: eins, zwei, drei!" }
   - id: a1-2-m4-wir-suchen-paul

@@ -155,13 +155,13 @@ pages:
         audioExercise: a1-2-m5-alle-turnen-mit
         items:
           - Hebt die Arme!
-          - Schüttelt die Hände!
+          - Schüttelt die Hände aus!
           - Fasst die Füße an!
           - Hebt ein Bein!
           - Macht den Rücken rund!
       - type: box
         kind: grammar
-        title: Der Körper im Plural
+        title: Körperteile im Plural
         rows:
           - ["{der:der} Arm", die Arm_e_]
           - ["{die:die} Hand", die H_ä_nd_e_]
@@ -178,7 +178,7 @@ pages:
           - { speaker: mila, text: "Ich hole Hilfe!" }
           - { speaker: herr-keller, text: "Danke. Und vergesst nicht: Morgen ist der Mathetest!" }
       - type: pictures
-        instruction: Wie viele sind es? Schreib die Zahl als Wort.
+        instruction: Wie viele hat das Tier? Schreib die Zahl als Wort.
         items:
           - { picture: noto:flamingo, caption: "[zwei] Beine" }
           - { picture: noto:octopus, caption: "[acht] Arme" }
@@ -186,7 +186,7 @@ pages:
           - { picture: noto:lady-beetle, caption: "[sechs] Beine" }
       - type: speak
         instruction: Ein Kind gibt Kommandos. Alle turnen mit.
-        bubbles: [Hebt einen Fuß!, Schüttelt die Arme!, Bewegt die Finger!]
+        bubbles: [Hebt einen Fuß!, Streckt die Arme!, Bewegt die Finger!]
 
   - number: 29
     title: Mir tut alles weh!
@@ -218,11 +218,11 @@ pages:
           - { statement: "Er sagt: „Meine Zähne tun weh.“", isTrue: true }
           - { statement: "Um zehn Uhr gehen sie zum Arzt.", isTrue: false }
       - type: sentences
-        instruction: Sag es anders. Schreib Sätze mit tut weh oder tun weh.
+        instruction: Sag es anders. Schreib Sätze mit „tut weh“ oder „tun weh“.
         items:
           - { prompt: Ich habe Halsschmerzen., answer: Mein Hals tut weh. }
           - { prompt: Er hat Bauchschmerzen., answer: Sein Bauch tut weh. }
-          - { prompt: Ich habe Ohrenschmerzen., answer: Meine Ohren tun weh. }
+          - { prompt: Ich habe Ohrenschmerzen. (Plural), answer: Meine Ohren tun weh. }
       - type: speak
         instruction: Zeigt ohne Worte, was wehtut. Die anderen raten.
         bubbles: ["Tut dein Kopf weh?", "Nein, meine Zähne tun weh."]
@@ -239,14 +239,14 @@ pages:
         picture: noto:stethoscope
         items:
           - { question: Zuerst untersucht sie, options: [die Ohren, den Hals], answer: den Hals }
-          - { question: Jonas hat, options: [kein Fieber, Fieber], answer: kein Fieber }
-          - { question: Sein Problem ist, options: [ein Zahn, der Test], answer: der Test }
+          - { question: Die Aufgabe ist, options: [7 mal 8, 6 mal 9], answer: 7 mal 8 }
+          - { question: "Was tut dann weh?", options: [der Kopf, der Bauch], answer: der Bauch }
       - type: text
         style: letter
         instruction: Lies. Was soll Jonas tun? Unterstreiche.
         paragraphs:
           - Hallo Mama,
-          - "die Ärztin sagt: Mund, Hals und Ohren sind gesund. Ich habe nur Angst. Heute _darf_ ich zu Hause bleiben, aber ich _darf_ nicht fernsehen. Ich _soll_ spazieren gehen. Und ich _soll_ jeden Tag zehn Minuten rechnen. Das ist meine Medizin!"
+          - "die Ärztin sagt: Ohren, Mund und Hals sind gesund. Ich habe kein Fieber, nur Angst. Heute _darf_ ich zu Hause bleiben, aber ich _darf_ nicht fernsehen. Ich _soll_ spazieren gehen. Und ich _soll_ jeden Tag zehn Minuten rechnen. Das ist meine Medizin!"
           - Dein Jonas
       - type: box
         kind: grammar
@@ -275,7 +275,7 @@ pages:
     audioExercises: [a1-2-m5-ich-helfe-dir]
     blocks:
       - type: text
-        instruction: Lies. Wer ist mit ihm, ihr und ihnen gemeint?
+        instruction: Lies. Für wen stehen die Pronomen?
         paragraphs:
           - Herr Keller liegt im Krankenhaus. Sein Fuß ist verletzt, und am Kopf hat er ein Pflaster. Es geht _ihm_ nicht so gut.
           - Am Samstag wollen Mila und Jonas ihn besuchen. Sie finden das Zimmer nicht, aber ein Pfleger hilft _ihnen_. Mila trägt drei Kilo Orangen. Die Arme tun _ihr_ schon weh.
@@ -343,7 +343,7 @@ pages:
           - { left: Frau Sommer hatte, right: Halsschmerzen. }
           - { left: Jonas hatte, right: viel Zeit für Mathe. }
       - type: gaps
-        instruction: Ergänze die Formen von war und hatte.
+        instruction: „War“ oder „hatte“? Ergänze die richtige Form.
         items:
           - Wo [warst] du gestern?
           - Ich [hatte] Schnupfen.
@@ -371,7 +371,7 @@ audioExercises:
     title: Alle turnen mit
     lines:
       - { speaker: herr-keller, text: "Guten Morgen! Heute turnen wir. Steht bitte alle auf und hebt die Arme!" }
-      - { speaker: herr-keller, text: "Sehr gut. Schüttelt die Hände! Und jetzt fasst die Füße an!" }
+      - { speaker: herr-keller, text: "Sehr gut. Schüttelt die Hände aus! Und jetzt fasst die Füße an!" }
       - { speaker: jonas, text: "Das geht nicht. Meine Füße sind zu weit weg!" }
       - { speaker: herr-keller, text: "Weiter! Hebt ein Bein! Und am Ende macht ihr den Rücken rund, wie eine Katze." }
       - { speaker: jonas, text: "Können wir auch schlafen wie eine Katze?" }
@@ -394,7 +394,7 @@ audioExercises:
       - { speaker: jonas, text: "Mein Bauch ist schon wieder gesund." }
       - { speaker: herr-winkler, text: "Prima, dann kannst du ja in die Schule gehen." }
       - { speaker: jonas, text: "Oh nein! Meine Zähne tun weh!" }
-      - { speaker: herr-winkler, text: "Jetzt ist es genug. Um neun Uhr gehen wir zum Arzt." }
+      - { speaker: herr-winkler, text: "Jetzt reicht es! Um neun Uhr gehen wir zum Arzt." }
   - id: a1-2-m5-die-untersuchung
     title: Die Untersuchung
     lines:
@@ -470,7 +470,7 @@ videos:
         heading: Was soll David tun?
         steps:
           - { speaker: frau-berger, say: "David, du hast Fieber. Trink viel Tee!", text: Trink viel Tee! }
-          - { speaker: mila, say: "Was sagt die Ärztin?" }
+          - { speaker: amira, say: "Was sagt die Ärztin?" }
           - { speaker: david, say: "Ich soll viel Tee trinken.", text: Ich _soll_ viel Tee _trinken_. }
       - layout: cards
         heading: Was darf David?

@@ -86,7 +86,7 @@ words:
     lemma: Nebel
     example: Im Nebel sieht man fast nichts.
     translations: { en: fog }
-    picture: noto:foggy
+    picture: own:nebel
   - id: drachen
     article: der
     lemma: Drachen
@@ -111,7 +111,7 @@ words:
   - id: regenbogen
     article: der
     lemma: Regenbogen
-    plural: Regenbogen
+    plural: Regenbögen
     example: Ich habe einen Regenbogen gesehen.
     translations: { en: rainbow }
     picture: noto:rainbow
@@ -157,22 +157,22 @@ pages:
         instruction: Hör zu und ergänze.
         audioExercise: a1-2-m6-robo-oder-knie
         lines:
-          - { speaker: mila, text: "Wie ist das Wetter?" }
+          - { speaker: mila, text: "Robo, wie ist das Wetter?" }
           - { speaker: robo, text: "Heute scheint die [Sonne]. Ich sehe keine [Wolke]." }
-          - { speaker: oma-helga, text: "Aber mein Knie tut weh. Es gibt [Regen]!" }
+          - { speaker: oma-helga, text: "Aber mein Knie tut weh. Es gibt bestimmt [Regen]!" }
           - { speaker: mila, text: "Oma, Robo macht keine Fehler." }
           - { speaker: oma-helga, text: "Wetten wir? Der Verlierer kocht [Kakao] für alle." }
       - type: box
         kind: grammar
         title: Wie ist das Wetter?
         rows:
-          - [der Regen, _Es_ regnet.]
-          - [der Schnee, _Es_ schneit.]
-          - [die Sonne, _Es_ ist sonnig.]
-          - [die Wolke, _Es_ ist bewölkt.]
-          - [der Wind, _Es_ ist windig.]
+          - ["{der:der} Regen", _Es_ regnet.]
+          - ["{der:der} Schnee", _Es_ schneit.]
+          - ["{die:die} Sonne", _Es_ ist sonnig.]
+          - ["{die:die} Wolke", _Es_ ist bewölkt.]
+          - ["{der:der} Wind", _Es_ ist windig.]
       - type: pictures
-        instruction: Welches Wetter zeigen die Bilder? Ergänze.
+        instruction: Welches Wetter zeigen die Bilder? Ergänze Wörter aus dem Kasten.
         items:
           - { picture: noto:cloud-with-snow, caption: "Es [schneit]." }
           - { picture: noto:sun-with-face, caption: "Es ist [sonnig]." }
@@ -220,7 +220,7 @@ pages:
           - { left: Herr Keller, right: mag den Herbst. }
           - { left: Mila, right: mag den Winter. }
       - type: gaps
-        instruction: Ergänze die Formen von unser und euer.
+        instruction: Ergänze die Formen von „unser“ und „euer“.
         items:
           - Wir haben einen Garten. [Unser] Garten ist im Mai ganz bunt.
           - Ihr habt eine Katze. Mag [eure] Katze Schnee?
@@ -242,7 +242,7 @@ pages:
           - { picture: noto:cloud-with-rain, caption: "Hamburg: [9°]" }
           - { picture: noto:sun, caption: "Basel: [17°]" }
           - { picture: noto:cloud, caption: "Wien: [12°]" }
-          - { picture: noto:fog, caption: "Lindenbrück: [3°]" }
+          - { picture: own:nebel, caption: "Lindenbrück: [3°]" }
       - type: text
         style: letter
         instruction: Lies. Warum ist Robos Antwort falsch?
@@ -278,11 +278,11 @@ pages:
     blocks:
       - type: text
         style: letter
-        instruction: Lies Amiras Brief. Unterstreiche die Wörter mit ge-.
+        instruction: Lies Amiras Brief. Unterstreiche die Verben mit ge-.
         picture: noto:cloud-with-lightning-and-rain
         paragraphs:
           - Liebe Tante Nadia,
-          - "am Samstag haben wir einen Drachen gebaut. Robo hat gesagt: „Heute gibt es nur Wind.“ Aber Oma Helga hatte Knieschmerzen und hat uns schnell geholt. Zum Glück, denn dann hat es geblitzt und gedonnert! Wir haben in der Küche Tee getrunken. Danach haben wir einen Regenbogen gesehen."
+          - "am Samstag haben wir einen Drachen gebaut. Robo hat gesagt: „Heute gibt es nur Wind.“ Aber Oma Helga hatte Knieschmerzen und hat uns schnell ins Haus geholt. Zum Glück, denn dann hat es geblitzt und gedonnert! Wir haben in der Küche Tee getrunken. Danach haben wir einen Regenbogen gesehen."
           - Deine Amira
       - type: box
         kind: grammar
@@ -290,7 +290,7 @@ pages:
         rows:
           - [bauen, Wir, _haben_, einen Drachen, _ge_bau_t_.]
           - [regnen, Gestern, _hat_, es, _ge_regn_et_.]
-        lines: ["Lerne extra: essen – _gegessen_, trinken – _getrunken_, sehen – _gesehen_"]
+        lines: ["Unregelmäßig: essen – _gegessen_, trinken – _getrunken_, sehen – _gesehen_"]
       - type: choice
         instruction: Was erzählt Jonas am Montag? Hör zu und kreuze an.
         audioExercise: a1-2-m6-dreissig-fotos
@@ -312,10 +312,10 @@ pages:
     audioExercises: [a1-2-m6-robos-geheimnis]
     blocks:
       - type: text
-        instruction: Lies. Markiere das Perfekt mit sein.
+        instruction: Lies. Markiere das Perfekt mit „sein“.
         title: Ein Punkt für Robo
         paragraphs:
-          - "Am Freitag hat Robo gesagt: „Morgen schneit es.“ Alle haben gelacht. Aber in der Nacht ist der Schnee wirklich gekommen! Amira ist Ski gefahren, Mila und Jonas sind Schlitten gefahren. David hat einen Schneemann gebaut. Erst um sechs sind alle nach Hause gegangen. Morgen wollen sie eislaufen."
+          - "Am Freitag hat Robo gesagt: „Morgen schneit es.“ Alle haben gelacht. Aber in der Nacht ist der Schnee wirklich gekommen! Heute ist Amira Ski gefahren, Mila und Jonas sind Schlitten gefahren. David hat einen Schneemann gebaut. Erst um sechs sind alle nach Hause gegangen. Morgen wollen sie eislaufen."
       - type: box
         kind: grammar
         title: Das Perfekt mit sein
@@ -363,10 +363,10 @@ audioExercises:
   - id: a1-2-m6-robo-oder-knie
     title: Roboter oder Knie?
     lines:
-      - { speaker: narrator, text: "Davids Roboter ist jetzt eine Wetterstation. Die Kinder zeigen ihn auf dem Markt." }
-      - { speaker: mila, text: "Robo, wir wollen ein Picknick machen. Wie ist das Wetter?" }
+      - { speaker: narrator, text: "Davids Roboter ist jetzt eine Wetterstation. Die Kinder zeigen ihn auf dem Markt. Danach wollen sie ein Picknick machen." }
+      - { speaker: mila, text: "Robo, wie ist das Wetter?" }
       - { speaker: robo, text: "Heute scheint die Sonne. Ich sehe keine Wolke." }
-      - { speaker: oma-helga, text: "Aber mein Knie tut weh. Es gibt Regen!" }
+      - { speaker: oma-helga, text: "Aber mein Knie tut weh. Es gibt bestimmt Regen!" }
       - { speaker: mila, text: "Oma, Robo macht keine Fehler." }
       - { speaker: oma-helga, text: "Wetten wir? Der Verlierer kocht Kakao für alle." }
   - id: a1-2-m6-das-picknick
@@ -398,7 +398,7 @@ audioExercises:
   - id: a1-2-m6-anruf-aus-kairo
     title: Ein Anruf aus Kairo
     lines:
-      - { speaker: frau-keita, text: "Hallo, David! Ich bin noch in Kairo. Mir ist so heiß! Hier sind es zweiunddreißig Grad. Wie ist euer Wetter?" }
+      - { speaker: frau-keita, text: "Hallo, David! Ich bin noch in Kairo. Mir ist so heiß! Hier sind es zweiunddreißig Grad. Wie ist das Wetter bei euch?" }
       - { speaker: david, text: "Kalt, Mama. Und wir haben Nebel. Ich kann den Bahnhof gar nicht sehen. Kommst du heute nach Hause?" }
       - { speaker: frau-keita, text: "Nein, leider erst morgen. Soll ich etwas mitbringen?" }
       - { speaker: david, text: "Ja, bitte zehn Kilo Sonne!" }
@@ -493,9 +493,9 @@ videos:
           - { say: "Lachen: Du hast gelacht.", row: [lachen, du hast, _ge_lach_t_] }
           - { say: "Regnen: Es hat geregnet.", row: [regnen, es hat, _ge_regn_et_] }
       - layout: cards
-        heading: Drei Verben sind anders
+        heading: Manche Verben sind anders
         steps:
-          - { say: "Diese Verben sind anders: Ich habe einen Kuchen gesehen.", text: _ge_seh_en_, picture: noto:eyes }
+          - { say: "Manche Verben sind anders: Ich habe einen Kuchen gesehen.", text: _ge_seh_en_, picture: noto:eyes }
           - { say: "Ich habe ihn gegessen.", text: _ge_gess_en_, picture: noto:shortcake }
           - { say: "Dann habe ich Wasser getrunken.", text: _ge_trunk_en_, picture: noto:droplet }
       - layout: mascot
