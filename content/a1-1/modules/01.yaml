@@ -25,7 +25,7 @@ words:
     plural: Männer
     example: Der Mann ist Herr Keller.
     translations: { en: man }
-    picture: noto:man
+    picture: noto:man-beard
   - id: gut
     lemma: gut
     example: Danke, mir geht es gut.
@@ -252,7 +252,7 @@ pages:
           - _W X Y Z_ – und jetzt ab ins Bett!
       - type: box
         kind: tip
-        title: Vier Extras
+        title: Umlaute und ß
         rows:
           - [_ä_, wie in M_ä_dchen]
           - [_ö_, wie in V_ö_gel]
@@ -334,7 +334,7 @@ pages:
         rows:
           - [ich, komm_e_, wohn_e_]
           - [du, komm_st_, wohn_st_]
-        lines: ["Woher? – _Aus_ Deutschland.", "Wo? – _In_ Berlin."]
+        lines: ["Woher? – _Aus_ Deutschland.", "Aber: _aus der_ Schweiz", "Wo? – _In_ Berlin."]
       - type: trueFalse
         instruction: Richtig oder falsch? Hör zu und kreuze an.
         audioExercise: a1-1-m1-wo-wohnst-du
@@ -363,7 +363,7 @@ pages:
         instruction: Wer spricht im Schulradio? Hör zu und ergänze den Steckbrief.
         audioExercise: a1-1-m1-lena-stellt-sich-vor
         picture: noto:radio
-        items: ["Vorname: [Lena]", "Alter: [vierzehn]", "Land: [Deutschland]", "Farbe: [rot]"]
+        items: ["Vorname: [Lena]", "Alter: [vierzehn]", "Land: [Deutschland]", "Lieblingsfarbe: [Rot]"]
       - type: selfCheck
 
 audioExercises:
@@ -456,8 +456,8 @@ audioExercises:
       - { speaker: lena, text: "Ich bin vierzehn." }
       - { speaker: david, text: "Und woher kommst du?" }
       - { speaker: lena, text: "Ich komme aus Deutschland." }
-      - { speaker: david, text: "Frage vier: Blau oder Rot?" }
-      - { speaker: lena, text: "Rot! Rot ist super." }
+      - { speaker: david, text: "Und deine Lieblingsfarbe? Blau?" }
+      - { speaker: lena, text: "Nein, Rot! Rot ist super." }
       - { speaker: david, text: "Danke, Lena. Tschüss!" }
 
 videos:
@@ -489,7 +489,7 @@ videos:
       - layout: mascot
         pose: celebrating
         steps:
-          - { say: "Sehr gut! Das ist schon Deutsch!", text: Sehr gut! }
+          - { say: "Sehr gut! Du sprichst schon Deutsch!", text: Sehr gut! }
           - say: "Jetzt bin ich müde. Ich sage: Gute Nacht!"
             text: _Gute_ Nacht!
             picture: noto:crescent-moon
@@ -607,10 +607,10 @@ selfChecks:
         prompt: Wo wohnst du?
         tiles: [Ich, wohne, in, Berlin.]
         answer: Ich wohne in Berlin.
-  - statement: Ich kann Farben nennen.
+  - statement: Ich kann buchstabieren und Farben nennen.
     questions:
       - id: a1-1-m1-q7
         type: choice
-        prompt: Du mischst Blau und Gelb. Welche Farbe ist das?
+        prompt: "Ich buchstabiere: G, R, Ü, N. Welche Farbe ist das?"
         options: [Rot, Grün, Gelb]
         answer: Grün

@@ -89,7 +89,7 @@ words:
     plural: Hefte
     example: Hier ist das Heft von Amira.
     translations: { en: exercise book }
-    picture: noto:notebook
+    picture: own:heft
   - id: kuli
     article: der
     lemma: Kuli
@@ -180,7 +180,7 @@ pages:
       - type: pictures
         instruction: Der, die oder das? Schreib den Artikel.
         items:
-          - { picture: noto:school, caption: "[die] Schule" }
+          - { picture: noto:telephone, caption: "[das] Telefon" }
           - { picture: noto:bird, caption: "[der] Vogel" }
           - { picture: noto:house, caption: "[das] Haus" }
           - { picture: noto:cityscape, caption: "[die] Stadt" }
@@ -274,7 +274,7 @@ pages:
           - { picture: own:hoeren, caption: "[Hört] zu!" }
           - { picture: noto:shushing-face, caption: "Seid [leise]!" }
           - { picture: noto:speaking-head, caption: "[Sprecht] nach!" }
-          - { picture: noto:notebook, caption: "Nehmt das [Heft]!" }
+          - { picture: own:heft, caption: "Nehmt das [Heft]!" }
       - type: speak
         instruction: Zeigt auf Dinge und fragt.
         bubbles: [Wie heißt das auf Deutsch?, "Heft. {das:Das} Heft.", Danke schön!]

@@ -54,7 +54,7 @@ words:
     lemma: lachen
     example: Jonas ist lustig und alle lachen.
     translations: { en: to laugh }
-    picture: noto:face-with-tears-of-joy
+    picture: noto:grinning-squinting-face
   - id: weinen
     lemma: weinen
     example: Babys weinen oft.
@@ -265,14 +265,14 @@ pages:
           - [ihr, wohn_t_, arbeit_et_]
           - [sie, wohn_en_, arbeit_en_]
       - type: pictures
-        instruction: Was machen sie? Ergänze die Verben.
+        instruction: Ergänze die Verben in der richtigen Form.
         items:
           - { picture: noto:telephone-receiver, caption: "Wir [telefonieren]." }
-          - { picture: noto:face-with-tears-of-joy, caption: "Ihr [lacht]." }
+          - { picture: noto:grinning-squinting-face, caption: "Ihr [lacht]." }
           - { picture: noto:writing-hand, caption: "Wir [schreiben]." }
           - { picture: noto:construction-worker, caption: "Ihr [arbeitet]." }
       - type: write
-        instruction: Wie heißen deine Verwandten? Wo wohnen sie? Schreib.
+        instruction: Wie heißen deine Verwandten? Wo wohnen sie? Schreib Sätze.
         example: Meine Tante und mein Onkel heißen … Sie wohnen in …
 
   - number: 19
@@ -298,12 +298,12 @@ pages:
           - [70 sieb_zig_, 80 acht_zig_, 90 neun_zig_, 100 hundert]
         lines: ["Lies von hinten: 21 _ein_undzwanzig, 72 _zwei_undsiebzig"]
       - type: choice
-        instruction: Mila und Oma Helga spielen. Welche Zahlen hörst du?
+        instruction: Welche Zahlen sagt Mila? Hör zu und kreuze an.
         audioExercise: a1-1-m3-das-zahlenspiel
         items:
-          - { question: Kugel eins, options: ["54", "45", "44"], answer: "45" }
-          - { question: Kugel zwei, options: ["39", "30", "93"], answer: "93" }
-          - { question: Kugel drei, options: ["68", "86", "78"], answer: "68" }
+          - { question: Runde eins, options: ["54", "45", "44"], answer: "45" }
+          - { question: Runde zwei, options: ["39", "30", "93"], answer: "93" }
+          - { question: Runde drei, options: ["68", "86", "78"], answer: "68" }
       - type: gaps
         instruction: Schreib die Zahlen als Wort.
         items: ["26: [sechsundzwanzig]", "51: [einundfünfzig]", "37: [siebenunddreißig]", "84: [vierundachtzig]"]
@@ -328,7 +328,7 @@ pages:
       - type: box
         kind: grammar
         title: du oder Sie?
-        columns: [Kinder, Erwachsene]
+        columns: [zu Kindern, zu Erwachsenen]
         rows:
           - [Wer bist du?, Wer _sind Sie_?]
           - [Kommst du?, Komm_en Sie_?]
@@ -409,7 +409,7 @@ audioExercises:
   - id: a1-1-m3-das-fotoalbum
     title: Wer ist der Kapitän?
     lines:
-      - { speaker: narrator, text: "Opa Karl ist zu Besuch. Das Fotoalbum ist auch da." }
+      - { speaker: narrator, text: "Opa Karl ist zu Besuch. Und hier ist Opas Fotoalbum." }
       - { speaker: jonas, text: "Opa, wer ist der Kapitän hier?" }
       - { speaker: opa-karl, text: "Wo ist meine Brille? Ach, das bin ja ich!" }
       - { speaker: jonas, text: "Wirklich? Wie alt bist du da?" }
@@ -417,11 +417,11 @@ audioExercises:
   - id: a1-1-m3-das-zahlenspiel
     title: Das Zahlenspiel
     lines:
-      - { speaker: mila, text: "Achtung, Oma! Kugel eins: fünfundvierzig." }
+      - { speaker: mila, text: "Achtung, Oma! Runde eins: fünfundvierzig." }
       - { speaker: oma-helga, text: "Fünfundvierzig? Schade." }
-      - { speaker: mila, text: "Kugel zwei: dreiundneunzig." }
+      - { speaker: mila, text: "Runde zwei: dreiundneunzig." }
       - { speaker: oma-helga, text: "Wie bitte? Neununddreißig?" }
-      - { speaker: mila, text: "Nein, dreiundneunzig. Und Kugel drei: achtundsechzig." }
+      - { speaker: mila, text: "Nein, dreiundneunzig. Und Runde drei: achtundsechzig." }
       - { speaker: oma-helga, text: "Das ist meine Zahl! Ich bin ja auch achtundsechzig!" }
   - id: a1-1-m3-bruno-liebt-mimi
     title: Armer Bruno!
@@ -435,7 +435,7 @@ audioExercises:
   - id: a1-1-m3-davids-familie
     title: Familie Keita
     lines:
-      - { speaker: david, text: "Wir sind die Familie Keita. Meine Mutter heißt Miriam. Sie ist dreiundvierzig und Pilotin." }
+      - { speaker: david, text: "Wir sind die Familie Keita. Meine Mutter heißt Miriam. Sie ist Pilotin und dreiundvierzig Jahre alt." }
       - { speaker: frau-sommer, text: "Und wer sind Daniel und Felix?" }
       - { speaker: david, text: "Daniel ist mein Vater. Er wohnt in Basel. Wir telefonieren oft." }
       - { speaker: david, text: "Felix ist mein Bruder. Er ist sehr groß. Aber ich bin schlau!" }
@@ -472,7 +472,7 @@ videos:
     scenes:
       - layout: mascot
         steps:
-          - { say: Ich bin klein. Du bist groß. Heute lernst du alle Formen von sein., text: Ich _bin_ klein. Du _bist_ groß. }
+          - { say: Ich bin klein. Du bist groß. Heute lernst du das Verb sein., text: Ich _bin_ klein. Du _bist_ groß. }
       - layout: table
         heading: sein
         picture: own:familie
@@ -482,7 +482,7 @@ videos:
           - { say: "Er ist, sie ist, es ist.", row: ["er, sie, es", _ist_] }
           - { say: Wir sind., row: [wir, _sind_] }
           - { say: Ihr seid., row: [ihr, _seid_] }
-          - { say: "Und zum Schluss: Sie sind.", row: [sie, _sind_] }
+          - { say: "Und zum Schluss: sie sind.", row: [sie, _sind_] }
       - layout: dialogue
         heading: Wo seid ihr?
         steps:
@@ -506,7 +506,7 @@ videos:
           - { speaker: david, say: Wir lernen und wir lachen!, text: Wir lern_en_ und wir lach_en_! }
       - layout: table
         heading: lachen
-        picture: noto:face-with-tears-of-joy
+        picture: noto:grinning-squinting-face
         steps:
           - { say: "Wir lachen. Am Ende steht E, N.", row: [wir, lach_en_] }
           - { say: Ihr lacht. Am Ende steht ein T., row: [ihr, lach_t_] }
@@ -578,7 +578,7 @@ selfChecks:
     questions:
       - id: a1-1-m3-q5
         type: choice
-        prompt: Eine Lehrerin ist neu. Wie fragst du höflich?
+        prompt: Deine Lehrerin ist neu. Wie fragst du höflich?
         options: [Wie heißt du?, Wie heißt ihr?, Wie heißen Sie?]
         answer: Wie heißen Sie?
       - id: a1-1-m3-q6

@@ -169,7 +169,7 @@ pages:
       - type: trueFalse
         instruction: Eine Umfrage in der Turnhalle. Hör zu und kreuze an.
         audioExercise: a1-1-m4-sportumfrage
-        picture: noto:person-bouncing-ball
+        picture: noto:running-shoe
         items:
           - { statement: David spielt gern Basketball., isTrue: true }
           - { statement: Amira schwimmt gern., isTrue: false }
@@ -190,7 +190,7 @@ pages:
     audioExercises: [a1-1-m4-die-probe]
     blocks:
       - type: text
-        instruction: Lies das Plakat. Wo ist die Probe?
+        instruction: Lies das Plakat. Wann ist die Probe?
         style: poster
         title: Das Schulorchester sucht dich!
         paragraphs:
@@ -367,7 +367,7 @@ audioExercises:
     lines:
       - { speaker: jonas, text: "David, was machst du gern?" }
       - { speaker: david, text: "Ich spiele gern Schach und Basketball. Und du, Amira? Schwimmst du gern?" }
-      - { speaker: amira, text: "Nein, ich schwimme nicht gern. Das ist so kalt! Herr Keller, spielen Sie gern Tennis?" }
+      - { speaker: amira, text: "Nein, ich schwimme nicht gern. Das Wasser ist so kalt! Herr Keller, spielen Sie gern Tennis?" }
       - { speaker: herr-keller, text: "Nein, der Ball ist so klein und so schnell. Ich wandere gern!" }
   - id: a1-1-m4-die-probe
     title: Wer singt?

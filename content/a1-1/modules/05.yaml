@@ -51,7 +51,7 @@ words:
     article: die
     lemma: Banane
     plural: Bananen
-    example: Die Banane ist noch grün.
+    example: Die Banane ist gelb und süß.
     translations: { en: banana }
     picture: noto:banana
   - id: kaese
@@ -229,8 +229,8 @@ pages:
         items:
           - { statement: David mag Käse., isTrue: false }
           - { statement: Amira mag Käse., isTrue: true }
-          - { statement: Amiras Apfel ist grün., isTrue: true }
-          - { statement: David nimmt die Banane nicht., isTrue: false }
+          - { statement: Amiras Apfel ist rot., isTrue: false }
+          - { statement: David nimmt die Banane., isTrue: true }
       - type: gaps
         instruction: Ergänze die Formen von „mögen“.
         items:
@@ -239,7 +239,7 @@ pages:
           - Wir [mögen] Schokolade.
           - Was [mögt] ihr nicht?
       - type: write
-        instruction: Was magst du? Was magst du nicht? Schreib.
+        instruction: Was magst du? Was magst du nicht? Schreib Sätze.
         example: Ich mag Schokolade, aber Butter mag ich nicht.
         lineCount: 1
 
@@ -283,7 +283,7 @@ pages:
           - { prompt: wir / Salat, answer: Wir möchten Salat. }
           - { prompt: du / Reis, answer: Du möchtest Reis. }
       - type: speak
-        instruction: Spielt Mensa.
+        instruction: Ihr seid in der Mensa. Bestellt euer Essen.
         bubbles: [Was möchtest du?, "Pizza, bitte.", Guten Appetit!]
 
   - number: 31
@@ -321,7 +321,7 @@ pages:
           - { left: Amira, right: hat Durst. }
           - { left: Wir, right: haben jetzt Pause. }
       - type: write
-        instruction: Was trinkst du gern? Was trinkst du zum Frühstück?
+        instruction: Was trinkst du gern? Und zum Frühstück? Schreib Sätze.
         example: Ich trinke gern Saft. Zum Frühstück trinke ich Tee.
         lineCount: 1
 

@@ -169,7 +169,7 @@ pages:
           - Oma hat auch zwei Katzen. Sie sind leider sehr faul. Das finden die Mäuse prima!
       - type: box
         kind: grammar
-        title: "Der Plural: immer „die“"
+        title: Der Plural mit „die“
         rows:
           - ["{der:der} Fisch", die Fisch_e_]
           - ["{die:die} Maus", die M_äu_s_e_]
@@ -252,7 +252,7 @@ pages:
       - type: sequence
         instruction: Was sieht die Klasse zuerst? Hör zu und nummeriere.
         audioExercise: a1-1-m6-der-rundgang
-        picture: noto:admission-tickets
+        picture: noto:flamingo
         items: ["{die:die} Giraffe", "{der:den} Tiger", "{das:das} Krokodil", "{der:den} Pinguin"]
       - type: dialogue
         instruction: Hör zu und ergänze.
@@ -263,7 +263,7 @@ pages:
           - { speaker: jonas, text: "{der:Den} Apfel und {die:die} [Kamera]." }
           - { speaker: mila, text: "Siehst du {der:den} [Baum] da?" }
           - { speaker: jonas, text: "Ja. Oh, da sitzt ein [Affe]!" }
-          - { speaker: mila, text: "Bitte lachen! Er macht ein Foto." }
+          - { speaker: mila, text: "Bitte lächeln! Er macht ein Foto." }
       - type: box
         kind: grammar
         title: Der Akkusativ
@@ -310,7 +310,7 @@ pages:
         items:
           - { statement: Bodo ist schwarz und weiß wie ein Zebra., isTrue: false }
           - { statement: Der Bär ist gern im Wasser., isTrue: true }
-          - { statement: Bodo mag keinen Fisch., isTrue: false }
+          - { statement: Bodo kommt aus Österreich., isTrue: false }
       - type: gaps
         instruction: Welches Tier ist das? Hör zu und rate.
         audioExercise: a1-1-m6-tierraetsel
@@ -333,7 +333,7 @@ pages:
         title: Nachts im Zoo
         picture: noto:crown
         paragraphs:
-          - Die Besucher sind weg, aber die Tiere schlafen nicht. Sie suchen einen König. „Ich bin schön und stark“, sagt der Löwe. „Aber du schläfst zwanzig Stunden!“, sagt die Schlange. „Ich bin leise und klug.“
+          - Die Besucher sind weg, aber die Tiere schlafen nicht. Sie suchen einen König. „Ich bin schön und stark“, sagt der Löwe. „Aber du schläfst zwanzig Stunden am Tag!“, sagt die Schlange. „Ich bin leise und klug.“
           - "Da lacht der Elefant: „Ich bin groß und habe keine Angst. Ich bin der König!“ Plötzlich hören sie eine Stimme."
       - type: choice
         instruction: Wie geht die Geschichte weiter? Hör zu und kreuze an.
@@ -345,20 +345,20 @@ pages:
       - type: gaps
         instruction: Ergänze die Tiere im Akkusativ.
         items:
-          - "Löwe: Die Schlange sieht den [Löwen]."
-          - "Elefant: Wir hören den [Elefanten]."
-          - "Schlange: Siehst du die [Schlange]?"
-          - "Bär: Im Zoo gibt es einen [Bären]."
+          - Die Schlange sieht den [Löwen]. (Löwe)
+          - Wir hören den [Elefanten]. (Elefant)
+          - Siehst du die [Schlange]? (Schlange)
+          - Im Zoo gibt es einen [Bären]. (Bär)
       - type: box
         kind: tip
-        title: Vier Tiere mit Extra
+        title: "Achtung: -n oder -en!"
         rows:
-          - [der Löwe, den Löwe_n_]
-          - [der Affe, den Affe_n_]
-          - [der Bär, den Bär_en_]
-          - [der Elefant, den Elefant_en_]
+          - ["{der:der} Löwe", "{der:den} Löwe_n_"]
+          - ["{der:der} Affe", "{der:den} Affe_n_"]
+          - ["{der:der} Bär", "{der:den} Bär_en_"]
+          - ["{der:der} Elefant", "{der:den} Elefant_en_"]
       - type: write
-        instruction: Welches Tier wählst du? Schreib zwei Sätze.
+        instruction: Wer ist dein König? Wähle ein Tier und schreib zwei Sätze.
         example: Ich wähle den Tiger. Er ist schnell und stark.
         lineCount: 1
 
@@ -421,7 +421,7 @@ audioExercises:
       - { speaker: jonas, text: "Den Apfel und die Kamera." }
       - { speaker: mila, text: "Siehst du den Baum da?" }
       - { speaker: jonas, text: "Ja. Oh, da sitzt ein Affe!" }
-      - { speaker: mila, text: "Bitte lachen! Er macht ein Foto." }
+      - { speaker: mila, text: "Bitte lächeln! Er macht ein Foto." }
   - id: a1-1-m6-tierraetsel
     title: Drei Tierrätsel
     lines:
@@ -439,7 +439,7 @@ audioExercises:
   - id: a1-1-m6-zoodurchsage
     title: Eine Durchsage im Zoo
     lines:
-      - { speaker: narrator, text: "Liebe Besucher, willkommen im Zoo Lindenbrück! Wir haben ein Baby: Es ist ein Zebra." }
+      - { speaker: narrator, text: "Liebe Kinder, willkommen im Zoo Lindenbrück! Wir haben ein Baby: Es ist ein Zebra." }
       - { speaker: narrator, text: "Die zwölf Pinguine bekommen jetzt Fisch." }
       - { speaker: narrator, text: "Seid bitte leise, die Löwen schlafen." }
       - { speaker: narrator, text: "Und Achtung, wir suchen einen Papagei! Er ist grün und sagt immer: Guten Appetit!" }
@@ -452,7 +452,7 @@ videos:
         steps:
           - { say: "Ein Vogel, viele Vögel. Heute lernst du den Plural!", text: "ein Vogel, viele V_ö_gel", picture: noto:bird }
       - layout: table
-        heading: Im Plural immer „die“
+        heading: Der Plural mit „die“
         columns: [Singular, Plural]
         steps:
           - { say: "Der Fisch, die Fische.", row: ["{der:der} Fisch", die Fisch_e_] }
@@ -460,7 +460,7 @@ videos:
           - { say: "Das Ei, die Eier.", row: ["{das:das} Ei", die Ei_er_] }
           - { say: "Das Auto, die Autos.", row: ["{das:das} Auto", die Auto_s_] }
           - { say: "Das Kaninchen, die Kaninchen. Hier bleibt das Wort gleich.", row: ["{das:das} Kaninchen", die Kaninchen] }
-          - say: "Der Artikel im Plural heißt immer: die."
+          - say: "Der Artikel im Plural heißt: die."
       - layout: mascot
         pose: puzzled
         steps:
@@ -493,7 +493,7 @@ videos:
       - layout: mascot
         pose: puzzled
         steps:
-          - { say: Und ich? Ich möchte bitte keine Katze!, text: "Bitte {die:keine} Katze!", picture: noto:cat }
+          - { say: Und ich? Ich möchte natürlich keine Katze!, text: "Bitte {die:keine} Katze!", picture: noto:cat }
   - id: a1-1-m6-ich-sehe-den-pinguin
     title: Ich sehe den Pinguin
     scenes:
@@ -567,7 +567,7 @@ selfChecks:
         answer: die Pferde
       - id: a1-1-m6-q4
         type: build
-        prompt: Wie viele Elefanten hat der Zoo?
+        prompt: Wie viele Elefanten gibt es im Zoo?
         tiles: [Es, gibt, drei, Elefanten.]
         answer: Es gibt drei Elefanten.
   - statement: Ich kann Tiere beschreiben und sagen, was ich sehe.

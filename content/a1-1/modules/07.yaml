@@ -63,7 +63,7 @@ words:
     lemma: Geschenk
     plural: Geschenke
     example: Das Geschenk ist für dich.
-    translations: { en: present }
+    translations: { en: "present, gift" }
     picture: noto:wrapped-gift
   - id: freund
     article: der
@@ -99,7 +99,7 @@ words:
     plural: Kuchen
     example: Wir backen einen Kuchen für Oma.
     translations: { en: cake }
-    picture: noto:birthday-cake
+    picture: own:kuchen
   - id: kerze
     article: die
     lemma: Kerze
@@ -126,7 +126,7 @@ words:
     lemma: Bonbon
     plural: Bonbons
     example: Das Bonbon ist sehr süß.
-    translations: { en: sweet }
+    translations: { en: (boiled) sweet }
     picture: noto:candy
   - id: lied
     article: das
@@ -166,7 +166,7 @@ pages:
         rows:
           - [Januar, Februar, März, April, Mai, Juni]
           - [Juli, August, September, Oktober, November, Dezember]
-        lines: ["Wann? _Im_ Juli. Aber: _am_ Samstag, _am_ dritten Juli"]
+        lines: ["Wann? _Im_ Februar. Aber: _am_ Samstag, _am_ dritten Februar"]
       - type: dialogue
         instruction: Amira bastelt einen Kalender. Hör zu und ergänze.
         audioExercise: a1-1-m7-der-kalender
@@ -207,9 +207,9 @@ pages:
         style: letter
         title: Ahoi, liebe Piraten!
         paragraphs:
-          - Am dritten Juli habe ich Geburtstag. Das _möchte_ ich _feiern_! Das Fest beginnt um drei Uhr, Marktplatz 4. Es gibt Popcorn, Limonade und viele Spiele. Wir _können_ auch einen Schatz _suchen_.
+          - Am dritten Juli habe ich Geburtstag. Das _möchte_ ich _feiern_! Das Fest beginnt um drei Uhr. Es gibt Popcorn, Limonade und viele Spiele. Wir _können_ auch einen Schatz _suchen_.
           - _Könnt_ ihr _kommen_?
-          - Kapitän Jonas
+          - Kapitän Jonas, Marktplatz 4
       - type: box
         kind: grammar
         title: können
@@ -249,7 +249,7 @@ pages:
           - { speaker: mila, text: "Ich suche ein [Geschenk]." }
           - { speaker: verkaeufer, text: "Für {die:deine} [Freundin]?" }
           - { speaker: mila, text: "Nein, für {der:meinen} Freund Jonas." }
-          - { speaker: verkaeufer, text: "Vielleicht einen [Teddy]?" }
+          - { speaker: verkaeufer, text: "Vielleicht {der:einen} [Teddy]?" }
           - { speaker: mila, text: "Nein, ich nehme [zehn] Kulis." }
           - { speaker: verkaeufer, text: "So viele?" }
           - { speaker: mila, text: "Ja, er verliert immer alles!" }
@@ -275,7 +275,7 @@ pages:
         items:
           - ein Foto für [meinen] Opa
           - ein Buch für [meine] Tante
-          - Salat für [mein] Zebra
+          - Salat für [mein] Kaninchen
           - ein Teddy für [meinen] Bruder
       - type: speak
         instruction: Malt Geschenke und fragt.
@@ -298,7 +298,7 @@ pages:
         instruction: Lies die Geschichte. Was ist der Schatz?
         title: Die Schatzsuche
         paragraphs:
-          - "Um vier Uhr möchten die Piraten Kuchen essen. Aber der Tisch ist leer! „Bruno!“, ruft Jonas. Nein, der Hund schläft. Da findet Amira einen Zettel: „Könnt ihr den Schatz finden? Sucht die Bonbons!“ Mila sieht ein Bonbon im Flur und noch ein Bonbon im Bad. Dort steht eine Kiste. David öffnet die Kiste: Da ist der Kuchen!"
+          - "Um vier Uhr möchten die Piraten Kuchen essen. Aber der Tisch ist leer! „Bruno!“, ruft Jonas. Nein, der Hund schläft. Da findet Amira einen Zettel: „Könnt ihr den Schatz finden? Sucht die Bonbons!“ Mila sieht ein Bonbon im Flur und noch ein Bonbon im Kinderzimmer. Dort steht eine Kiste. David öffnet die Kiste: Da ist der Kuchen!"
       - type: sequence
         instruction: Was passiert zuerst? Nummeriere.
         items:
@@ -324,7 +324,7 @@ pages:
     audioExercises: [a1-1-m7-die-ueberraschung]
     blocks:
       - type: text
-        instruction: Sprecht das Lied erst leise, dann laut.
+        instruction: Sprecht den Liedtext erst leise, dann laut.
         style: poster
         title: Ein Lied für Jonas
         paragraphs:
@@ -464,8 +464,8 @@ videos:
       - layout: cards
         heading: im oder am?
         steps:
-          - { say: "Mila hat im Mai Geburtstag. Beim Monat sagst du: im.", text: _im_ Mai, picture: own:kalender }
-          - { say: "Sie feiert am Samstag. Beim Tag sagst du: am.", text: _am_ Samstag, picture: noto:party-popper }
+          - { say: "Mila hat im Mai Geburtstag. Bei Monaten sagst du: im.", text: _im_ Mai, picture: own:kalender }
+          - { say: "Sie feiert am Samstag. Bei Tagen sagst du: am.", text: _am_ Samstag, picture: noto:party-popper }
       - layout: mascot
         pose: listening
         steps:
