@@ -49,7 +49,7 @@ export function IntroductionPage({ volume, pageNumber, cast }: Props): ReactElem
       </div>
       <section>
         <h2 className="section-title">So lernst du mit Buch und App</h2>
-        <div className="pictures">
+        <div className="pictures app-steps">
           {APP_STEPS.map(({ picture, german, english }) => (
             <figure key={picture}>
               <Picture picture={picture} />

@@ -125,6 +125,8 @@
   }
 
   > div {
+    display: grid;
+    gap: 1.5mm;
     margin-top: 6mm;
   }
 }
@@ -132,4 +134,8 @@
 .imprint {
   display: grid;
   gap: 1.5mm;
+}
+
+.pictures.app-steps figure {
+  flex: 1;
 }
