@@ -25,6 +25,13 @@ export function createFakeFileStore(disk: FakeDisk): FileStore {
     return bytes;
   }
 
+  /** Writes as many of `bytes` as fit, and returns that count. */
+  function writeFile(fileName: string, bytes: Uint8Array<ArrayBuffer>): number {
+    const writtenBytes = bytes.subarray(0, readFile(fileName).length + getFreeBytes());
+    disk.files.set(fileName, writtenBytes);
+    return writtenBytes.length;
+  }
+
   async function downloadFile({
     url,
     fileName,
@@ -35,12 +42,17 @@ export function createFakeFileStore(disk: FakeDisk): FileStore {
     const response = await axios.get<ArrayBuffer>(url, {
       responseType: "arraybuffer",
       signal,
-      onDownloadProgress: ({ loaded }) => onProgress(loaded),
+      onDownloadProgress: ({ loaded }) => {
+        // axios throttles this callback, so it can follow the file's deletion or completion.
+        const partialBytes = disk.files.get(fileName);
+        if (!partialBytes || partialBytes.length >= loaded) return;
+        onProgress(writeFile(fileName, new Uint8Array(loaded)));
+      },
     });
     const bytes = new Uint8Array(response.data);
-    const freeBytes = getFreeBytes();
-    disk.files.set(fileName, bytes.subarray(0, freeBytes));
-    if (bytes.length > freeBytes) throw new Error(`No space left for fileName "${fileName}"`);
+    if (writeFile(fileName, bytes) < bytes.length) {
+      throw new Error(`No space left for fileName "${fileName}"`);
+    }
     return bytes.length;
   }
 

@@ -6,19 +6,15 @@ import PQueue from "p-queue";
 import type { Catalog } from "@/src/data/catalog";
 import type { FileStore, NetworkMonitor } from "@/src/services/appServices";
 import { downloadRequestList } from "@/src/storage/downloadRequestStorage";
+import type { ReadResult } from "@/src/storage/jsonStorage";
 import type { DownloadRequest } from "@/src/storage/recordSchemas";
 import { createObservable } from "@/src/utils/observable";
 
-import {
-  type DownloadFailure,
-  type DownloadJob,
-  type DownloadTiming,
-  startDownloadJob,
-} from "./downloadJob";
+import type { DownloadFailure, DownloadTiming } from "./downloadJob";
 import { getRequestKey, listRequestUrls } from "./downloadRequests";
+import { createJobRunner } from "./jobRunner";
 import type { MediaLibrary } from "./mediaLibrary";
 
-const CONCURRENT_TRANSFER_COUNT = 4;
 const PROGRESS_INTERVAL_MS = 200;
 const DEFAULT_TIMING: DownloadTiming = { firstRetryDelayMs: 1_000, stallTimeoutMs: 20_000 };
 
@@ -58,19 +54,27 @@ type Options = {
 
 /** Makes the media directory match the stored requests, whenever the connection allows it. */
 export function createDownloadQueue(options: Options): DownloadQueue {
-  const { mediaLibrary, fileStore, networkMonitor, onComplete, timing = DEFAULT_TIMING } = options;
-  const transferQueue = new PQueue({ concurrency: CONCURRENT_TRANSFER_COUNT });
+  const { mediaLibrary, networkMonitor, timing = DEFAULT_TIMING } = options;
+  // Changes to the requests and the deletions that follow from them apply in the order of the calls.
   const changeQueue = new PQueue({ concurrency: 1 });
-  const jobsByKey = new Map<string, DownloadJob>();
-  const failuresByKey = new Map<string, DownloadFailure>();
   const revision = createObservable(0);
   const notifyListeners = (): void => revision.setValue(revision.getValue() + 1);
-  const notifyProgress = throttle(notifyListeners, PROGRESS_INTERVAL_MS);
-  let requestsByKey = new Map<string, DownloadRequest>();
+  const jobRunner = createJobRunner({
+    ...options,
+    timing,
+    onProgress: throttle(notifyListeners, PROGRESS_INTERVAL_MS),
+    // An aborted job may have completed a file that no request covers.
+    onSettled: synchronizeInBackground,
+  });
+  let requests: DownloadRequest[] = [];
   let config: DownloadConfig | null = null;
 
   function listUrls(request: DownloadRequest): string[] {
     return config ? listRequestUrls(config.catalog, request) : [];
+  }
+
+  function isRequested(request: DownloadRequest): boolean {
+    return requests.map(getRequestKey).includes(getRequestKey(request));
   }
 
   function getWaitingState(): WaitingState | null {
@@ -79,49 +83,18 @@ export function createDownloadQueue(options: Options): DownloadQueue {
     return connection === "metered" && config?.isWifiOnly ? "waitingForWifi" : null;
   }
 
-  function abortJob(key: string): void {
-    jobsByKey.get(key)?.abort();
-    jobsByKey.delete(key);
-  }
-
-  async function runJob(key: string, request: DownloadRequest): Promise<void> {
-    const job = startDownloadJob({
-      urls: listUrls(request),
-      // A single track does not wait for a whole volume.
-      priority: request.type === "volume" ? 0 : 1,
-      transferQueue,
-      mediaLibrary,
-      fileStore,
-      timing,
-      onProgress: notifyProgress,
-    });
-    jobsByKey.set(key, job);
-    const failure = await job.failure;
-    if (jobsByKey.get(key) === job) {
-      jobsByKey.delete(key);
-      if (failure) failuresByKey.set(key, failure);
-      else onComplete(request);
-    }
-    // An aborted job may have completed a file that no request covers.
-    synchronizeInBackground();
-  }
-
   function updateJobs(): void {
-    const canDownload = getWaitingState() === null;
-    for (const key of [...jobsByKey.keys()]) {
-      if (!canDownload || !requestsByKey.has(key)) abortJob(key);
-    }
-    for (const [key, request] of requestsByKey) {
-      const canStart = canDownload && !jobsByKey.has(key) && !failuresByKey.has(key);
-      if (canStart && !listUrls(request).every(mediaLibrary.hasFile)) void runJob(key, request);
-    }
+    const activeRequests = getWaitingState() ? [] : requests;
+    jobRunner.abortJobsExcept(activeRequests);
+    for (const request of activeRequests) jobRunner.startJob(request, listUrls(request));
     notifyListeners();
   }
 
-  async function applyRequests(requests: DownloadRequest[], isListIntact: boolean): Promise<void> {
-    requestsByKey = new Map(requests.map((request) => [getRequestKey(request), request]));
+  async function applyRequests({ value, isIntact }: ReadResult<DownloadRequest[]>): Promise<void> {
+    requests = value;
+    jobRunner.abortJobsExcept(requests);
     // A damaged request list or a missing volume would make required files look unused.
-    const canDelete = isListIntact && (config?.catalog.isComplete || requests.length === 0);
+    const canDelete = isIntact && (config?.catalog.isComplete || requests.length === 0);
     try {
       if (canDelete) await mediaLibrary.deleteFilesExcept(requests.flatMap(listUrls));
     } finally {
@@ -129,78 +102,74 @@ export function createDownloadQueue(options: Options): DownloadQueue {
     }
   }
 
-  function synchronize(): Promise<void> {
+  function synchronizeInBackground(): void {
+    // Nothing is lost if this fails: the next change or launch repeats it.
+    changeQueue
+      .add(async () => applyRequests(await downloadRequestList.readRecords()))
+      .catch(notifyListeners);
+  }
+
+  function addRequest(request: DownloadRequest): Promise<void> {
     return changeQueue.add(async () => {
-      const { value: requests, isIntact } = await downloadRequestList.readRecords();
-      await applyRequests(requests, isIntact);
+      await networkMonitor.refreshConnection();
+      const value = await downloadRequestList.updateRecords((storedRequests) =>
+        unionBy(storedRequests, [request], getRequestKey),
+      );
+      jobRunner.clearFailure(request);
+      await applyRequests({ value, isIntact: true });
     });
   }
 
   function keepRequests(shouldKeep: (request: DownloadRequest) => boolean): Promise<void> {
     return changeQueue.add(async () => {
       // On a full disk, the write succeeds only after the files are deleted.
-      await applyRequests([...requestsByKey.values()].filter(shouldKeep), true);
-      await downloadRequestList.updateRecords((requests) => requests.filter(shouldKeep));
+      await applyRequests({ value: requests.filter(shouldKeep), isIntact: true });
+      await downloadRequestList.updateRecords((stored) => stored.filter(shouldKeep));
     });
   }
 
-  function synchronizeInBackground(): void {
-    // Nothing is lost if this fails: the next change or launch repeats it.
-    synchronize().catch(notifyListeners);
-  }
-
-  function handleConnectionChange(): void {
-    failuresByKey.clear();
-    updateJobs();
-  }
-
-  function getState(key: string, isComplete: boolean): DownloadState {
+  function getState(request: DownloadRequest, isComplete: boolean): DownloadState {
     if (isComplete) return { state: "complete" };
-    if (!requestsByKey.has(key)) return { state: "idle" };
-    return failuresByKey.get(key) ?? { state: getWaitingState() ?? "downloading" };
+    if (!isRequested(request)) return { state: "idle" };
+    return jobRunner.getFailure(request) ?? { state: getWaitingState() ?? "downloading" };
+  }
+
+  function getStatus(request: DownloadRequest): DownloadStatus {
+    const urls = listUrls(request);
+    const totalBytes = sum(urls.map(mediaLibrary.getExpectedSize));
+    const storedBytes = sum(urls.filter(mediaLibrary.hasFile).map(mediaLibrary.getExpectedSize));
+    return {
+      ...getState(request, totalBytes > 0 && storedBytes === totalBytes),
+      isRequested: isRequested(request),
+      receivedBytes: Math.min(storedBytes + jobRunner.getPartialBytes(request), totalBytes),
+      totalBytes,
+    };
+  }
+
+  function startQueue(newConfig: DownloadConfig): () => void {
+    config = newConfig;
+    mediaLibrary.setExpectedSizes(config.catalog.mediaSizes);
+    jobRunner.clearAllFailures();
+    notifyListeners();
+    synchronizeInBackground();
+    const unsubscribe = networkMonitor.connection.subscribe(() => {
+      jobRunner.clearAllFailures();
+      updateJobs();
+    });
+    return () => {
+      config = null;
+      unsubscribe();
+      jobRunner.abortJobsExcept([]);
+    };
   }
 
   return {
-    start: (newConfig) => {
-      config = newConfig;
-      mediaLibrary.setExpectedSizes(config.catalog.mediaSizes);
-      failuresByKey.clear();
-      notifyListeners();
-      synchronizeInBackground();
-      const unsubscribe = networkMonitor.connection.subscribe(handleConnectionChange);
-      return () => {
-        config = null;
-        unsubscribe();
-        [...jobsByKey.keys()].forEach(abortJob);
-      };
-    },
-
-    addRequest: async (request) => {
-      await downloadRequestList.updateRecords((list) => unionBy(list, [request], getRequestKey));
-      await networkMonitor.refreshConnection();
-      failuresByKey.delete(getRequestKey(request));
-      await synchronize();
-    },
-
+    start: startQueue,
+    addRequest,
     removeRequest: (request) =>
       keepRequests((other) => getRequestKey(other) !== getRequestKey(request)),
-
     removeAllRequests: () => keepRequests(() => false),
-
-    getStatus: (request) => {
-      const key = getRequestKey(request);
-      const urls = listUrls(request);
-      const totalBytes = sum(urls.map(mediaLibrary.getExpectedSize));
-      const storedBytes = sum(urls.filter(mediaLibrary.hasFile).map(mediaLibrary.getExpectedSize));
-      const partialBytes = jobsByKey.get(key)?.getPartialBytes() ?? 0;
-      return {
-        ...getState(key, totalBytes > 0 && storedBytes === totalBytes),
-        isRequested: requestsByKey.has(key),
-        receivedBytes: Math.min(storedBytes + partialBytes, totalBytes),
-        totalBytes,
-      };
-    },
-
+    getStatus,
     subscribe: revision.subscribe,
   };
 }
