@@ -9,10 +9,9 @@ export function createDeviceFileStore({ excludeFromBackup }: Options): FileStore
 
   return {
     downloadFile: async ({ url, fileName, signal, onProgress }) => {
-      if (!directory.exists) {
-        directory.create();
-        excludeFromBackup(directory.uri);
-      }
+      directory.create({ idempotent: true });
+      // Repeated for each file, because the process can end between these two calls.
+      excludeFromBackup(directory.uri);
       const file = await File.downloadFileAsync(url, new File(directory, fileName), {
         idempotent: true,
         signal,
