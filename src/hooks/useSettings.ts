@@ -11,13 +11,14 @@ export function useSetting<Name extends keyof Settings>(name: Name): Settings[Na
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: writeSettings,
-    // A change applies even if it cannot be stored, so switching statistics off always stops them.
-    onMutate: (changes) => {
-      queryClient.setQueryData(
+    mutationFn: (changes: Partial<Settings>) => {
+      // A change applies even if it cannot be stored, so switching statistics off always stops them.
+      const settings = queryClient.setQueryData(
         settingsQuery.queryKey,
-        (settings) => settings && { ...settings, ...changes },
+        (previousSettings) => previousSettings && { ...previousSettings, ...changes },
       );
+      // Writing every field also stores an earlier change whose write failed.
+      return writeSettings(settings ?? changes);
     },
   }).mutate;
 }
