@@ -35,15 +35,16 @@ export async function updateCatalog(
   reportResponse();
 
   const cachedVolumes = (await readStoredCatalog())?.volumes ?? [];
-  const volumes = await Promise.all(
-    manifest.volumes.map(async (volume) => {
-      const cachedVolume = cachedVolumes.find((cached) => cached.volume.id === volume.id);
-      const storedVolume = await contentApi.fetchVolume(volume, manifest.version, cachedVolume);
-      assertReferencesResolve(volume, storedVolume.content);
-      reportResponse();
-      return storedVolume;
-    }),
-  );
+  const pendingVolumes = manifest.volumes.map(async (volume) => {
+    const cachedVolume = cachedVolumes.find((cached) => cached.volume.id === volume.id);
+    const storedVolume = await contentApi.fetchVolume(volume, manifest.version, cachedVolume);
+    assertReferencesResolve(volume, storedVolume.content);
+    reportResponse();
+    return storedVolume;
+  });
+  // A request that outlived a failed update would report its progress during the next one.
+  await Promise.allSettled(pendingVolumes);
+  const volumes = await Promise.all(pendingVolumes);
 
   await writeStoredCatalog({ manifest, volumes });
   return createCatalog({ manifest, volumes });

@@ -36,7 +36,9 @@ export function usePeriodicCatalogUpdate(): void {
 
   useEffect(() => {
     function checkIfDue(): void {
-      if (!isAppActive || Date.now() - lastCheckTimeMs.current < UPDATE_INTERVAL_MS) return;
+      // The difference is negative after the clock has been set back.
+      const elapsedMs = Math.abs(Date.now() - lastCheckTimeMs.current);
+      if (!isAppActive || elapsedMs < UPDATE_INTERVAL_MS) return;
       lastCheckTimeMs.current = Date.now();
       checkForUpdate();
     }
