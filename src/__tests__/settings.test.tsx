@@ -1,0 +1,155 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { device, readStoredJson, storeJson } from "@/dev/testing/fakeDevice";
+import { pressControls } from "@/dev/testing/practiceActions";
+import { buildFavourite } from "@/dev/testing/practiceRecords";
+import { downloadVolume, openSettings } from "@/dev/testing/settingsActions";
+import { launchApp } from "@/dev/testing/testApp";
+import { findControl, listControlLabels, pressControl } from "@/dev/testing/userActions";
+import { DownloadRow } from "@/src/components/downloads/DownloadRow";
+
+async function launchToSettings() {
+  const app = await launchApp();
+  await openSettings();
+  return app;
+}
+
+async function launchWithStalledDownload() {
+  const app = await launchToSettings();
+  const downloadFile = jest.spyOn(app.services.fileStore, "downloadFile");
+  app.server.setFault({ type: "stall", pathPattern: /media/ });
+  await pressControl("Download A1.2");
+  await screen.findByText("4 kB of 8 kB");
+  return { ...app, downloadFile };
+}
+
+describe("a volume's download", () => {
+  test("shows its size before and after, and Delete removes its files", async () => {
+    const { disk } = await launchToSettings();
+    await screen.findByText("88 kB");
+    await downloadVolume("A1.1");
+    expect(screen.getByText("Downloaded · 88 kB")).toBeOnTheScreen();
+
+    await pressControls(["Delete download of A1.1", "Delete"]);
+
+    await findControl("Download A1.1");
+    expect(disk.files.size).toBe(0);
+  });
+
+  test("shows its progress until it is cancelled", async () => {
+    const { disk } = await launchWithStalledDownload();
+    expect(screen.getByRole("progressbar", { name: "A1.2" })).toHaveAccessibilityValue({ now: 50 });
+
+    await pressControl("Cancel download of A1.2");
+
+    await findControl("Download A1.2");
+    expect(screen.queryByRole("progressbar")).toBeNull();
+    await waitFor(() => expect(disk.files.size).toBe(0));
+  });
+
+  test("re-renders only its own row as bytes arrive", async () => {
+    const { downloadFile } = await launchWithStalledDownload();
+    const listElements = (root) => root.findAll(() => true);
+    const propsByElement = new Map(
+      listElements(screen.root).map((element) => [element, element.props]),
+    );
+
+    downloadFile.mock.lastCall[0].onProgress(2_000);
+    await screen.findByText("5 kB of 8 kB");
+
+    // A component that renders passes new props objects to its children.
+    const row = screen.UNSAFE_getAllByType(DownloadRow)[1];
+    const countUpdated = (root) =>
+      listElements(root).filter((element) => element.props !== propsByElement.get(element)).length;
+    expect(countUpdated(row)).toBeGreaterThan(0);
+    expect(countUpdated(screen.root)).toBe(countUpdated(row));
+  });
+
+  test("waits for Wi-Fi until mobile data is allowed", async () => {
+    const { disk, setConnection } = await launchToSettings();
+    setConnection("metered");
+    await pressControl("Download A1.2");
+    await screen.findByText("Waiting for Wi-Fi");
+    expect(disk.files.size).toBe(0);
+
+    await pressControl("Allow mobile data");
+
+    await screen.findByText("Downloaded · 8 kB");
+    expect(await findControl("Download on Wi-Fi only", "switch")).not.toBeChecked();
+  });
+
+  test("states the missing space, and completes once that much is free", async () => {
+    const { disk } = await launchToSettings();
+    disk.capacityBytes = 7_900_000;
+    await pressControl("Download A1.2");
+    await screen.findByText("Not enough space (need 3 MB)");
+
+    disk.capacityBytes += 3_000_000;
+    await pressControl("Retry download of A1.2");
+
+    expect(await screen.findByText("Downloaded · 8 kB")).toBeOnTheScreen();
+  });
+
+  test("offers Retry after the third failed retry", async () => {
+    const { server } = await launchToSettings();
+    server.setFault({ type: "status", statusCode: 500, pathPattern: /m4a$/, requestCount: 4 });
+    await pressControl("Download A1.2");
+    await screen.findByText("The download didn’t finish", {}, { interval: 250 });
+    expect(screen.queryByRole("progressbar")).toBeNull();
+
+    await pressControl("Retry download of A1.2");
+
+    expect(await screen.findByText("Downloaded · 8 kB")).toBeOnTheScreen();
+  });
+});
+
+test("Delete downloaded media removes every file and keeps the favourites", async () => {
+  storeJson("favourites", [buildFavourite("alarm")]);
+  const { disk } = await launchToSettings();
+  await downloadVolume("A1.2");
+  await downloadVolume("A2.1");
+
+  await pressControls(["Delete downloaded media, 16 kB", "Delete"]);
+
+  expect(await screen.findByLabelText("Delete downloaded media, None")).toBeDisabled();
+  expect(disk.files.size).toBe(0);
+  expect(readStoredJson("favourites")).toHaveLength(1);
+});
+
+test("the content version button reports a failed check, no change and an update", async () => {
+  const { server, publishVersion } = await launchToSettings();
+  server.setFault({ type: "captivePortal" });
+  await pressControl("Content version 1, Tap to check for new content");
+  await screen.findByText("Couldn’t check. Tap to try again.");
+
+  server.setFault(null);
+  await pressControl(/^Content version 1/);
+  await screen.findByText("Your books are up to date");
+
+  publishVersion(2);
+  await pressControl(/^Content version 1/);
+  expect(await findControl("Content version 2, New content has arrived")).toBeOnTheScreen();
+});
+
+describe("the language", () => {
+  const GERMAN_TAB_LABELS = ["Scannen", "Buch", "Üben", "Fortschritt"];
+
+  test("changes at once and survives a relaunch", async () => {
+    const app = await launchToSettings();
+
+    await pressControl("Language, Same as device");
+    await pressControl("Deutsch", "radio");
+    await screen.findByRole("heading", { name: "Einstellungen" });
+    await app.relaunch();
+
+    expect(listControlLabels(/./, "tab")).toEqual(GERMAN_TAB_LABELS);
+  });
+
+  test("is German on a German device", async () => {
+    device.languageCodes = ["de"];
+
+    await launchApp();
+
+    expect(listControlLabels(/./, "tab")).toEqual(GERMAN_TAB_LABELS);
+  });
+});
