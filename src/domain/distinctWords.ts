@@ -1,22 +1,30 @@
 import type { Word } from "@/src/data/contentSchemas";
 
 import { type RandomSource, removeRandomItem } from "./random";
+import { getTranslation } from "./words";
 
 /** Two words' pictures have different names but the same content hash if the files are equal. */
 function getPictureHash({ imageUrl }: Word): string {
   return imageUrl.slice(imageUrl.indexOf("."));
 }
 
+/** A picture's label is its translation, so a screen reader would name both pictures alike. */
+function haveSameTranslation(first: Word, second: Word): boolean {
+  const translation = getTranslation(first);
+  return translation !== undefined && translation === getTranslation(second);
+}
+
 function areConfusable(first: Word, second: Word): boolean {
   return (
     first.lemma.toLowerCase() === second.lemma.toLowerCase() ||
-    getPictureHash(first) === getPictureHash(second)
+    getPictureHash(first) === getPictureHash(second) ||
+    haveSameTranslation(first, second)
   );
 }
 
 /**
  * Adds random `candidates` to `words` until there are `count`, skipping each candidate that shares
- * its lemma or picture with a word already there.
+ * its lemma, picture or translation with a word already there.
  */
 export function addDistinctWords(
   words: Word[],

@@ -1,3 +1,5 @@
+import minBy from "lodash/minBy";
+
 import { type RandomSource, shuffleItems } from "./random";
 
 export type Point = { x: number; y: number };
@@ -40,8 +42,11 @@ export function getCenter({ x, y, width, height }: Rectangle): Point {
 
 /** Returns how many of `tileBounds`, which wrap over rows in reading order, precede `dropPoint`. */
 export function findDropPosition(tileBounds: Rectangle[], dropPoint: Point): number {
-  const firstRowTop = tileBounds.at(0)?.y ?? 0;
-  const dropY = Math.max(dropPoint.y, firstRowTop);
+  const nearestRow = minBy(tileBounds, (bounds) => Math.abs(getCenter(bounds).y - dropPoint.y));
+  const isBelowLastRow = tileBounds.every(({ y, height }) => y + height <= dropPoint.y);
+  if (!nearestRow || isBelowLastRow) return tileBounds.length;
+
+  const dropY = getCenter(nearestRow).y;
   return tileBounds.filter((bounds) => {
     const isInEarlierRow = bounds.y + bounds.height <= dropY;
     const isInSameRow = !isInEarlierRow && bounds.y <= dropY;

@@ -20,8 +20,9 @@ function parseJson(text: string | null): unknown {
   }
 }
 
-export async function readJson(key: string): Promise<unknown> {
-  return parseJson(await AsyncStorage.getItem(key));
+/** Returns null for a damaged value. iOS rejects the read of a value whose file is not UTF-8. */
+export function readJson(key: string): Promise<unknown> {
+  return AsyncStorage.getItem(key).then(parseJson, () => null);
 }
 
 export function writeJson(key: string, value: unknown): Promise<void> {

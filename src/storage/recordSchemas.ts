@@ -17,14 +17,16 @@ export const favouriteSchema = z.object({
   createdAt: z.iso.datetime(),
 });
 
-const resultSchema = z.object({
-  id: z.string(),
-  correct: z.int().nonnegative(),
-  total: z.int().positive(),
-  playedAt: z.iso.datetime(),
-});
+const resultSchema = z
+  .object({
+    id: z.string(),
+    correct: z.int().nonnegative(),
+    total: z.int().positive(),
+    playedAt: z.iso.datetime(),
+  })
+  .refine(({ correct, total }) => correct <= total);
 
-export const gameResultSchema = resultSchema.extend({
+export const gameResultSchema = resultSchema.safeExtend({
   game: z.enum(GAMES),
   scopeType: z.enum(["module", "review", "favourites", "page", "difficultWords"]),
   scopeId: z.string(),
@@ -35,7 +37,7 @@ export const gameResultSchema = resultSchema.extend({
   isPartial: z.boolean(),
 });
 
-export const quizResultSchema = resultSchema.extend({
+export const quizResultSchema = resultSchema.safeExtend({
   moduleId: z.string(),
   mode: z.enum(QUIZ_MODES),
 });
