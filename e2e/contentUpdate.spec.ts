@@ -1,0 +1,48 @@
+import { cp, readFile, writeFile } from "node:fs/promises";
+import path from "node:path";
+
+import { expect } from "@playwright/test";
+import { parseDocument } from "yaml";
+
+import type { Module } from "@/src/data/contentSchemas";
+
+import { matchLabel } from "./support/AppDriver";
+import { publishContent } from "./support/builds";
+import { PUBLISHED_DIRECTORY, SOURCE_DIRECTORY } from "./support/directories";
+import { test } from "./support/fixtures";
+
+test.use({
+  contentDirectory: async ({}, provide, testInfo) => {
+    const contentDirectory = testInfo.outputPath("published");
+    await cp(PUBLISHED_DIRECTORY, contentDirectory, { recursive: true });
+    await provide(contentDirectory);
+  },
+});
+
+async function renameModule(sourceDirectory: string, module: Module, title: string) {
+  const fileName = `${String(module.number).padStart(2, "0")}.yaml`;
+  const filePath = path.join(sourceDirectory, module.volumeId, "modules", fileName);
+  const document = parseDocument(await readFile(filePath, "utf8"));
+  document.set("title", title);
+  await writeFile(filePath, document.toString());
+}
+
+test("republished content appears after a relaunch", async ({
+  app,
+  course,
+  contentDirectory,
+}, testInfo) => {
+  const { module } = app.lesson;
+  await app.launchAtContents();
+  await expect(app.getByRole("button", matchLabel(module.title))).toBeVisible();
+
+  const sourceDirectory = testInfo.outputPath("source");
+  await cp(SOURCE_DIRECTORY, sourceDirectory, { recursive: true });
+  await renameModule(sourceDirectory, module, "Ganz neu im Buch");
+  await publishContent(sourceDirectory, contentDirectory);
+  await app.launchAtContents();
+
+  await expect(app.getByRole("button", matchLabel("Ganz neu im Buch"))).toBeVisible();
+  await app.openSettings();
+  await expect(app.getByText(`Content version ${course.manifest.version + 1}`)).toBeVisible();
+});

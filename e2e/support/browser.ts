@@ -1,0 +1,13 @@
+import type { LaunchOptions } from "@playwright/test";
+
+import { findChromiumPath } from "@/scripts/chromium";
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+export function createLaunchOptions(additionalArguments: string[] = []): LaunchOptions {
+  return {
+    executablePath: findChromiumPath(),
+    // A phone app needs no user gesture to start playback.
+    args: ["--autoplay-policy=no-user-gesture-required", ...additionalArguments],
+  };
+}

@@ -1,0 +1,21 @@
+import { execFile } from "node:child_process";
+import path from "node:path";
+import { promisify } from "node:util";
+
+async function runNodeScript(moduleName: string, scriptArguments: string[]) {
+  await promisify(execFile)(process.execPath, [require.resolve(moduleName), ...scriptArguments], {
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+  });
+}
+
+/** Runs the command of `npm run build:content`. */
+export async function publishContent(sourceDirectory: string, outputDirectory: string) {
+  const options = ["--source", sourceDirectory, "--output", outputDirectory];
+  await runNodeScript("tsx/cli", ["scripts/content/main.ts", ...options]);
+}
+
+export async function exportWebApp(outputDirectory: string) {
+  const options = ["--platform", "web", "--output-dir", path.resolve(outputDirectory)];
+  // `expo export` accepts the project directory only as its last argument.
+  await runNodeScript("expo/bin/cli", ["export", ...options, "dev"]);
+}

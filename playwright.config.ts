@@ -1,0 +1,25 @@
+import { defineConfig } from "@playwright/test";
+
+import { createLaunchOptions, PHONE_VIEWPORT } from "./e2e/support/browser";
+
+export default defineConfig({
+  testDir: "e2e",
+  outputDir: "artifacts/test-results",
+  preserveOutput: "failures-only",
+  globalSetup: "./e2e/support/globalSetup.ts",
+  fullyParallel: true,
+  // Tests mostly wait for playback and for the app's input guards, so three workers fit two cores.
+  workers: 3,
+  forbidOnly: true,
+  reporter: "list",
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: {
+    launchOptions: createLaunchOptions(),
+    viewport: PHONE_VIEWPORT,
+    locale: "en-GB",
+    timezoneId: "Europe/Berlin",
+    actionTimeout: 30_000,
+    screenshot: "only-on-failure",
+  },
+});
