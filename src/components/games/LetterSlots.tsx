@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { getCursorIndex, isLetter, type LettersState } from "@/src/domain/letters";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useLayout } from "@/src/hooks/useLayout";
 import { usePalette } from "@/src/hooks/usePalette";
 import { colors } from "@/src/theme/colors";
@@ -25,6 +26,7 @@ export function LetterSlots({ state, color }: Props): ReactNode {
     letters: characters.slice(0, cursorIndex).join(" "),
     count: characters.filter(isLetter).length,
   });
+  useAnnouncement(state.usedTileIndexes.length > 0 ? label : undefined);
 
   return (
     <View accessible role="img" aria-label={label} style={styles.slots}>

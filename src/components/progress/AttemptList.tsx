@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
 import { useScopeDescription } from "@/src/components/practice/useScopeDescription";
+import { InputGuard } from "@/src/components/round/InputGuard";
 import { AppText } from "@/src/components/ui/AppText";
 import type { ArtworkName } from "@/src/components/ui/Artwork";
 import { Card } from "@/src/components/ui/Card";
@@ -29,13 +30,9 @@ function getResultArtwork(result: Result): ArtworkName {
   return result.game === "articles" ? "words" : result.game;
 }
 
-function AttemptRow({
-  result,
-  hasScopeTitle,
-}: {
-  result: Result;
-  hasScopeTitle: boolean;
-}): ReactNode {
+type RowProps = { result: Result; rowIndex: number; hasScopeTitle: boolean };
+
+function AttemptRow({ result, rowIndex, hasScopeTitle }: RowProps): ReactNode {
   const { t, i18n } = useTranslation();
   const deleteResult = useDeleteResult();
   const { title: scopeTitle } = useScopeDescription(getResultScope(result));
@@ -58,14 +55,17 @@ function AttemptRow({
         trailing={
           <>
             <AppText variant="rowTitle">{formatScore(result)}</AppText>
-            <IconButton
-              icon="delete"
-              iconSize={17}
-              label={joinLabels([t("progress.deleteAttempt"), title, formatScore(result), date])}
-              color={colors.textSecondary}
-              backgroundColor={colors.background}
-              onPress={() => deleteResult(result)}
-            />
+            {/* A row that moves up after a deletion would receive the second tap of a double tap. */}
+            <InputGuard key={rowIndex}>
+              <IconButton
+                icon="delete"
+                iconSize={17}
+                label={joinLabels([t("progress.deleteAttempt"), title, formatScore(result), date])}
+                color={colors.textSecondary}
+                backgroundColor={colors.background}
+                onPress={() => deleteResult(result)}
+              />
+            </InputGuard>
           </>
         }
       />
@@ -88,7 +88,9 @@ export function AttemptList({ results, hasScopeTitles = false, header }: Props):
       contentContainerStyle={screenStyles.content}
       ListHeaderComponent={header}
       ListEmptyComponent={<EmptySection artwork="trophy" message={t("progress.noAttempts")} />}
-      renderItem={({ item }) => <AttemptRow result={item} hasScopeTitle={hasScopeTitles} />}
+      renderItem={({ item, index }) => (
+        <AttemptRow result={item} rowIndex={index} hasScopeTitle={hasScopeTitles} />
+      )}
     />
   );
 }

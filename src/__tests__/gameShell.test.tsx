@@ -1,0 +1,150 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { storeJson } from "@/dev/testing/fakeDevice";
+import {
+  answerRound,
+  answerRounds,
+  pressItem,
+  pressWithinOneFrame,
+  startGame,
+} from "@/dev/testing/practiceActions";
+import {
+  buildFavourite,
+  listStoredGameResults,
+  removeCourseWord,
+} from "@/dev/testing/practiceRecords";
+import { launchApp } from "@/dev/testing/testApp";
+import {
+  findControl,
+  findPlayingPlayer,
+  openTab,
+  pressAndroidBack,
+  pressControl,
+  setAppState,
+} from "@/dev/testing/userActions";
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+test("acceptance 9: Retry mistakes after two misses plays exactly those two words", async () => {
+  await launchApp();
+  await startGame("Thema 1", "der die das");
+  await answerRounds({ backpack: "der", scissors: "der", ruler: "der" });
+
+  await pressControl("Retry mistakes");
+  await answerRounds({ scissors: "die", ruler: "das" });
+
+  await screen.findByText("2 of 2 correct");
+  const [, { wordIds, isPartial }] = listStoredGameResults();
+  expect(wordIds.sort()).toEqual(["ruler", "scissors"]);
+  expect(isPartial).toBe(true);
+});
+
+test("double taps count the first answer, store one result and start one next game", async () => {
+  await launchApp();
+  await startGame("Thema 4", "der die das");
+
+  await pressWithinOneFrame(["das", "der"]);
+  await pressWithinOneFrame(["Continue", "Continue"]);
+  await pressWithinOneFrame(["Next game", "Next game"]);
+
+  await findControl("Picture: ball");
+  expect(listStoredGameResults()).toMatchObject([{ correct: 0, total: 1 }]);
+  expect(screen.getByRole("heading", { name: "Find the picture" })).toBeOnTheScreen();
+});
+
+test.each([
+  ["Close", () => pressControl("Close")],
+  ["Android Back", pressAndroidBack],
+])("%s asks before leaving a game, and leaving stores nothing", async (_, requestLeave) => {
+  await launchApp();
+  await startGame("Thema 1", "der die das");
+  await answerRound("der");
+
+  await requestLeave();
+  await pressControl("Keep playing");
+  expect(screen.getByRole("progressbar", { name: "Round 2 of 3" })).toBeOnTheScreen();
+  await requestLeave();
+  await pressControl("Leave");
+
+  await screen.findByRole("heading", { name: "Thema 1" });
+  expect(listStoredGameResults()).toEqual([]);
+});
+
+test("requests the second round's picture during the first round", async () => {
+  const { server } = await launchApp();
+
+  await startGame("Thema 1", "der die das");
+
+  await waitFor(() =>
+    expect(server.requests.filter(({ path }) => path.endsWith(".webp"))).toHaveLength(2),
+  );
+});
+
+test("a running game keeps a word that a content update removes", async () => {
+  const app = await launchApp();
+  await startGame("Thema 4", "der die das");
+  await findControl("der");
+
+  removeCourseWord(app.course, "ball");
+  app.publishVersion(2);
+  setAppState("background");
+  const clock = jest.spyOn(Date, "now").mockReturnValue(new Date().getTime() + DAY_MS);
+  setAppState("active");
+  clock.mockRestore();
+  await screen.findByText("Module 4 · 0 words", { includeHiddenElements: true });
+  await answerRounds({ ball: "die" });
+
+  expect(await findControl("der Ball, die Bälle")).toBeOnTheScreen();
+});
+
+describe("with a missing file", () => {
+  async function launchWithMissingFile(pathPattern) {
+    const app = await launchApp();
+    app.server.setFault({ type: "status", statusCode: 404, pathPattern });
+    return app;
+  }
+
+  test("a round without audio cannot be answered, and skipping it is no miss", async () => {
+    storeJson("favourites", ["cat", "dog"].map(buildFavourite));
+    const app = await launchWithMissingFile(/\.m4a$/);
+    await openTab("Progress");
+    await pressControl("Practise: My favourites");
+    await pressItem("Listen carefully");
+    await screen.findByRole("alert", { name: "The sound didn’t load" });
+    expect(screen.getAllByRole("button", { name: /^Picture/, disabled: true })).toHaveLength(4);
+
+    app.server.setFault(null);
+    await pressControl("Skip");
+    const { uri } = await findPlayingPlayer(/\.m4a$/);
+    await answerRound(uri.includes("/cat.") ? "Picture: cat" : "Picture: dog");
+
+    await screen.findByText("1 of 1 correct");
+    expect(listStoredGameResults()).toMatchObject([{ missedWordIds: [], isPartial: true }]);
+  });
+
+  test("Retry loads the pictures, then the audio", async () => {
+    const app = await launchWithMissingFile(/\.webp$/);
+    await startGame("Thema 4", "Listen carefully");
+    await screen.findByRole("alert", { name: "The pictures didn’t load" });
+
+    app.server.setFault({ type: "status", statusCode: 404, pathPattern: /\.m4a$/ });
+    await pressControl("Retry");
+    await screen.findByRole("alert", { name: "The sound didn’t load" });
+    app.server.setFault(null);
+    await pressControl("Retry");
+    await answerRound("Picture: ball");
+
+    await screen.findByText("1 of 1 correct");
+    expect(listStoredGameResults()).toMatchObject([{ isPartial: false }]);
+  });
+
+  test("skipping a whole game stores nothing", async () => {
+    await launchWithMissingFile(/\.webp$/);
+    await startGame("Thema 2", "Memory");
+
+    await pressControl("Skip");
+
+    await screen.findByText("Nothing would load");
+    expect(listStoredGameResults()).toEqual([]);
+  });
+});
