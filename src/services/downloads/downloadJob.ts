@@ -95,7 +95,8 @@ export function startDownloadJob(options: Options): DownloadJob {
   async function downloadIfMissing(url: string): Promise<void> {
     if (isAborted || mediaLibrary.hasFile(url)) return;
     // Checked for each file, because other jobs and other apps use the same disk.
-    if (getShortfallBytes() > 0) return failJob();
+    const requiredBytes = mediaLibrary.getExpectedSize(url) + RESERVED_BYTES;
+    if (fileStore.getFreeBytes() < requiredBytes) return failJob();
     await pRetry(() => transferFile(url), {
       retries: RETRY_COUNT,
       minTimeout: timing.firstRetryDelayMs,
