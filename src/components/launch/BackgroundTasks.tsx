@@ -9,7 +9,7 @@ import { useSetting } from "@/src/hooks/useSettings";
 
 /** Runs the work that belongs to no screen. As a leaf, its state changes re-render nothing else. */
 export function BackgroundTasks(): null {
-  const { clipPlayer, downloadQueue, trackEvent } = useRuntime();
+  const { clipPlayer, downloadQueue, networkMonitor, trackEvent } = useRuntime();
   const catalog = useCatalog();
   const isWifiOnly = useSetting("wifiOnly");
 
@@ -21,8 +21,9 @@ export function BackgroundTasks(): null {
   );
   useAppStateListener((isActive) => {
     focusManager.setFocused(isActive);
+    if (isActive) void networkMonitor.refreshConnection();
     // Also on return, because the system resumes a clip that it interrupted.
-    clipPlayer.stopClip();
+    if (clipPlayer.currentClip.getValue()?.status !== "failed") clipPlayer.stopClip();
   });
 
   return null;
