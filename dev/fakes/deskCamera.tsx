@@ -46,7 +46,7 @@ export function createDeskCamera(serverUrl: string, state: FakeCameraState): Fak
       <FlatPressable key={label} label={label} style={styles.page} onPress={onPress}>
         <Image
           source={`${getPageUrl(page)}/image.jpg`}
-          alt=""
+          accessibilityLabel=""
           contentFit="contain"
           style={StyleSheet.absoluteFill}
         />

@@ -18,11 +18,12 @@ const SUBTITLES = `WEBVTT
 <v Jonas>Guten Morgen!
 `;
 
-const disposeCallbacks = [];
+const runningServers = [];
+const contentDirectories = [];
 
-afterEach(async () => {
-  await Promise.all(disposeCallbacks.splice(0).map((dispose) => dispose()));
-});
+afterEach(() => Promise.all(runningServers.splice(0).map((server) => server.stop())));
+// A server that has just stopped may still be opening a file.
+afterAll(() => contentDirectories.forEach((directory) => rmSync(directory, { recursive: true })));
 
 /** Serves `course` until the test ends. */
 export async function startFixtureServer(course = createFixtureCourse()) {
@@ -59,9 +60,7 @@ export async function startFixtureServer(course = createFixtureCourse()) {
 
   publishVersion(course.version);
   const server = await startFakeServer({ contentDirectory });
-  disposeCallbacks.push(async () => {
-    await server.stop();
-    rmSync(contentDirectory, { recursive: true });
-  });
+  runningServers.push(server);
+  contentDirectories.push(contentDirectory);
   return { server, course, publishVersion };
 }

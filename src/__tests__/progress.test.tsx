@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { startFakeClock } from "@/dev/testing/fakeClock";
 import { device, readStoredJson, storeJson } from "@/dev/testing/fakeDevice";
 import { answerRound, pressItem, startGame } from "@/dev/testing/practiceActions";
 import {
@@ -85,7 +86,7 @@ describe("deleting", () => {
   test("an attempt with a double tap leaves the attempt that moves into its position", async () => {
     await openFirstModule();
     const deleteButton = await findControl(/^Delete attempt, Hard quiz, 1\/2/);
-    jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+    startFakeClock();
 
     fireEvent.press(deleteButton);
     await findStatistic("Hard quiz, –");

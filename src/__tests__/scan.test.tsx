@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Vibration } from "react-native";
 
+import { startFakeClock } from "@/dev/testing/fakeClock";
 import { storeJson } from "@/dev/testing/fakeDevice";
 import { installApp, launchApp } from "@/dev/testing/testApp";
 import { listControlLabels, openTab, pressControl, setAppState } from "@/dev/testing/userActions";
@@ -10,7 +11,7 @@ function advanceClock(durationMs) {
 }
 
 async function launchWithFakeClock() {
-  jest.useFakeTimers({ advanceTimers: true, doNotFake: ["nextTick", "setImmediate"] });
+  startFakeClock({ advanceTimers: true });
   const app = await launchApp();
   await screen.findByTestId("camera-preview");
   return app;

@@ -57,7 +57,7 @@ export function Artwork({ name, size }: Props): ReactNode {
   return (
     <Image
       source={ARTWORK_ASSETS[name]}
-      alt=""
+      accessibilityLabel=""
       contentFit="contain"
       style={{ width: sideLength, height: sideLength }}
     />

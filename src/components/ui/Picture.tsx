@@ -24,7 +24,7 @@ function ImageOrPlaceholder({ uri }: { uri: string }): ReactNode {
   return (
     <Image
       source={{ uri }}
-      alt=""
+      accessibilityLabel=""
       contentFit="contain"
       cachePolicy={PICTURE_CACHE_POLICY}
       style={StyleSheet.absoluteFill}

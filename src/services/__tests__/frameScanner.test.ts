@@ -1,3 +1,4 @@
+import { startFakeClock } from "@/dev/testing/fakeClock";
 import { createFrameScanner } from "@/src/services/frameScanner";
 
 function resolveAfter(delayMs, value) {
@@ -13,7 +14,7 @@ function createScanner() {
   return { frame, captureFrame, recognizeText, ...handlers, start: () => startScanning(handlers) };
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => startFakeClock());
 
 test("reads five frames in two seconds", async () => {
   const scanner = createScanner();

@@ -1,3 +1,4 @@
+import { startFakeClock } from "@/dev/testing/fakeClock";
 import { createPlayback } from "@/src/services/playback/playback";
 
 function startPlayback(overrides = {}) {
@@ -14,7 +15,7 @@ function startPlayback(overrides = {}) {
   return { player, playback, reportChange, getStatus: () => playback.state.getValue().status };
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => startFakeClock());
 
 test("fails after 15 seconds of buffering, although the player keeps reporting it", () => {
   const { reportChange, getStatus } = startPlayback();
