@@ -41,7 +41,7 @@ export function ArticlesBoard({ round: { word }, ...answerProps }: Props): React
             variant="title"
             color={colors.onDark}
             raisedColors={getFilledColors(articlePalettes[article])}
-            faceStyle={styles.face}
+            style={styles.option}
             {...getOptionProps(article)}
           />
         ))}
@@ -50,4 +50,4 @@ export function ArticlesBoard({ round: { word }, ...answerProps }: Props): React
   );
 }
 
-const styles = StyleSheet.create({ face: { paddingVertical: spacing.screen } });
+const styles = StyleSheet.create({ option: { paddingVertical: spacing.screen } });

@@ -39,7 +39,7 @@ export function PictureChoiceBoard({ round, ...answerProps }: Props): ReactNode 
           <OptionTile
             key={option.id}
             label={getPictureLabel(option)}
-            faceStyle={styles.face}
+            style={styles.option}
             {...getOptionProps(option)}
           >
             <Picture url={option.imageUrl} style={styles.picture} />
@@ -53,6 +53,6 @@ export function PictureChoiceBoard({ round, ...answerProps }: Props): ReactNode 
 const styles = StyleSheet.create({
   prompt: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
   options: { flexGrow: 3 },
-  face: { padding: spacing.gap },
+  option: { padding: spacing.gap },
   picture: { flexGrow: 1, width: "88%", minHeight: 80 },
 });

@@ -27,8 +27,7 @@ export function DigitPad({ canSubmit, onDigit, onDelete, onSubmit }: Props): Rea
       <RaisedPressable
         key={digit}
         label={digit}
-        style={styles.key}
-        faceStyle={!isCompact && styles.tallFace}
+        style={[styles.key, !isCompact && styles.tallKey]}
         onPress={() => onDigit(digit)}
       >
         <AppText variant="heading">{digit}</AppText>
@@ -37,7 +36,7 @@ export function DigitPad({ canSubmit, onDigit, onDelete, onSubmit }: Props): Rea
   }
 
   return (
-    <Grid columnCount={3} gap={isCompact ? 6 : spacing.small}>
+    <Grid columnCount={3} gap={isCompact ? spacing.tiny : spacing.small}>
       {[
         ...[..."123456789"].map(renderDigitKey),
         <RaisedPressable
@@ -61,4 +60,4 @@ export function DigitPad({ canSubmit, onDigit, onDelete, onSubmit }: Props): Rea
   );
 }
 
-const styles = StyleSheet.create({ key: { flexGrow: 1 }, tallFace: { paddingVertical: 9 } });
+const styles = StyleSheet.create({ key: { flexGrow: 1 }, tallKey: { paddingVertical: 9 } });

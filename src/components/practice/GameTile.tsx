@@ -60,9 +60,7 @@ export function GameTile({ game, starCount, disabledReason, onPress }: Props): R
       label={joinLabels([name, disabledReason ?? t("common.starsCount", { count: starCount })])}
       disabled={isDisabled}
       raisedColors={isDisabled ? DISABLED_COLORS : NEUTRAL_COLORS}
-      borderRadius={radii.tile}
       style={styles.tile}
-      faceStyle={styles.face}
       onPress={onPress}
     >
       {game === "articles" ? (
@@ -89,7 +87,6 @@ export function GameTile({ game, starCount, disabledReason, onPress }: Props): R
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
-  face: { gap: spacing.tiny, padding: spacing.small },
+  tile: { flexGrow: 1, borderRadius: radii.tile, gap: spacing.tiny, padding: spacing.small },
   articles: { alignItems: "center", justifyContent: "center", borderRadius: radii.round },
 });

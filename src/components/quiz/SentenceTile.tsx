@@ -29,7 +29,7 @@ function TileFace({ token, hint, isEnabled, ...handlers }: FaceProps): ReactNode
       accessibilityHint={hint}
       accessibilityLanguage={GERMAN_LANGUAGE_TAG}
       disabled={!isEnabled}
-      faceStyle={styles.face}
+      style={styles.face}
       {...handlers}
     >
       <AppText variant="rowTitle" isGerman>

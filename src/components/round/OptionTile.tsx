@@ -33,7 +33,7 @@ const COLORS_BY_STATE: Record<OptionState, RaisedColors> = {
 type Props = RaisedPressableProps & { state: OptionState };
 
 /** One answer of a multiple-choice round. */
-export function OptionTile({ state, ...pressableProps }: Props): ReactNode {
+export function OptionTile({ state, style, ...pressableProps }: Props): ReactNode {
   return (
     <Shake
       shakeCount={state === "wrong" ? 1 : 0}
@@ -41,8 +41,7 @@ export function OptionTile({ state, ...pressableProps }: Props): ReactNode {
     >
       <RaisedPressable
         raisedColors={COLORS_BY_STATE[state]}
-        borderRadius={radii.tile}
-        style={styles.tile}
+        style={[styles.tile, style]}
         {...pressableProps}
       />
       {(state === "correct" || state === "wrong") && (
@@ -66,7 +65,7 @@ export function TextOptionTile({
     paddingVertical: isCompact ? spacing.small : 14,
   };
   return (
-    <OptionTile accessibilityLanguage={GERMAN_LANGUAGE_TAG} faceStyle={padding} {...tileProps}>
+    <OptionTile accessibilityLanguage={GERMAN_LANGUAGE_TAG} style={padding} {...tileProps}>
       <FittedText variant={variant} color={color} isCentered isGerman>
         {tileProps.label}
       </FittedText>
@@ -75,7 +74,7 @@ export function TextOptionTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
+  tile: { flexGrow: 1, borderRadius: radii.tile },
   unselected: { opacity: 0.45 },
   badge: {
     position: "absolute",

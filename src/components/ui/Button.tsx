@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { useLayout } from "@/src/hooks/useLayout";
 import { usePalette } from "@/src/hooks/usePalette";
 import { colors } from "@/src/theme/colors";
-import { spacing } from "@/src/theme/metrics";
+import { MIN_TOUCH_SIZE, spacing } from "@/src/theme/metrics";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -26,7 +26,13 @@ const DISABLED_COLORS: RaisedColors = {
 type Props = RaisedPressableProps & { icon?: IconName; trailingIcon?: IconName };
 
 /** The main action of a screen, in the screen's palette. */
-export function Button({ icon, trailingIcon, raisedColors, ...pressableProps }: Props): ReactNode {
+export function Button({
+  icon,
+  trailingIcon,
+  raisedColors,
+  style,
+  ...pressableProps
+}: Props): ReactNode {
   const { scale, isCompact } = useLayout();
   const palette = usePalette();
   const enabledColors = raisedColors ?? getFilledColors(palette);
@@ -34,7 +40,7 @@ export function Button({ icon, trailingIcon, raisedColors, ...pressableProps }: 
   return (
     <RaisedPressable
       raisedColors={buttonColors}
-      faceStyle={[styles.face, { minHeight: (isCompact ? 46 : 52) * scale }]}
+      style={[styles.button, { minHeight: (isCompact ? MIN_TOUCH_SIZE : 52) * scale }, style]}
       {...pressableProps}
     >
       {icon && <Icon name={icon} color={buttonColors.content} />}
@@ -51,7 +57,7 @@ export function SecondaryButton(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  face: {
+  button: {
     flexDirection: "row",
     gap: 10,
     paddingHorizontal: spacing.gap,

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 
 import { colors, type Palette } from "@/src/theme/colors";
 import { MIN_TOUCH_SIZE, radii } from "@/src/theme/metrics";
@@ -21,47 +21,40 @@ export function getFilledColors({ main, dark, onMain }: Palette): RaisedColors {
   return { face: main, border: main, edge: dark, content: onMain };
 }
 
-export type RaisedPressableProps = ControlProps & {
-  raisedColors?: RaisedColors;
-  borderRadius?: number;
-  faceStyle?: StyleProp<ViewStyle>;
-};
+export type RaisedPressableProps = ControlProps & { raisedColors?: RaisedColors };
 
 /** A control with a thick bottom edge that sinks while it is pressed. */
 export function RaisedPressable({
   label,
   raisedColors = NEUTRAL_COLORS,
-  borderRadius = radii.button,
   style,
-  faceStyle,
-  children,
   ...pressableProps
 }: RaisedPressableProps): ReactNode {
   const { face, border, edge } = raisedColors;
   return (
-    <Pressable role="button" aria-label={label} style={[styles.control, style]} {...pressableProps}>
-      {({ pressed }) => (
-        <>
-          <View style={[styles.edge, { backgroundColor: edge, borderRadius }]} />
-          <View
-            style={[
-              styles.face,
-              { backgroundColor: face, borderColor: border, borderRadius },
-              faceStyle,
-              pressed && styles.pressedFace,
-            ]}
-          >
-            {children}
-          </View>
-        </>
-      )}
-    </Pressable>
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={({ pressed }) => [
+        styles.control,
+        { backgroundColor: face, borderColor: border },
+        style,
+        pressed ? styles.pressed : { boxShadow: `0 ${EDGE_HEIGHT}px 0 ${edge}` },
+      ]}
+      {...pressableProps}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  control: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingBottom: EDGE_HEIGHT },
-  edge: { position: "absolute", top: EDGE_HEIGHT, right: 0, bottom: 0, left: 0 },
-  face: { flexGrow: 1, alignItems: "center", justifyContent: "center", borderWidth: 2 },
-  pressedFace: { transform: [{ translateY: EDGE_HEIGHT }] },
+  control: {
+    alignItems: "center",
+    justifyContent: "center",
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    marginBottom: EDGE_HEIGHT,
+    borderWidth: 2,
+    borderRadius: radii.button,
+  },
+  pressed: { transform: [{ translateY: EDGE_HEIGHT }] },
 });

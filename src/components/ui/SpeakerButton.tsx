@@ -21,8 +21,7 @@ export function SpeakerButton({ url, size = 54 }: Props): ReactNode {
     <RaisedPressable
       label={joinLabels([t("common.listen"), hasFailed && t("common.soundFailed")])}
       raisedColors={getFilledColors(palette)}
-      borderRadius={sideLength * 0.3}
-      faceStyle={{ width: sideLength, minHeight: sideLength }}
+      style={{ width: sideLength, minHeight: sideLength, borderRadius: sideLength * 0.3 }}
       onPress={playClip}
     >
       <Icon
