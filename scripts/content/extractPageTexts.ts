@@ -6,8 +6,8 @@ import { readSourceFile } from "@/scripts/sources/sourceFiles";
 /** Keeps the worker between the volumes of one build. An idle worker does not delay the exit. */
 const WORKER_IDLE_TIMEOUT_MS = 5000;
 
-// The empty `execArgv` leaves tsx out of the worker, because tsx needs about 300 MB to load pdf.js.
-// The worker also confines the polyfills of pdf.js, which replace built-ins such as `Array#push`.
+// The worker parses the PDFs while the main thread reads the media. The empty `execArgv` spares it
+// the startup time and memory of tsx.
 const workerPool = new Piscina<Uint8Array, string[]>({
   filename: require.resolve("./pdfTextWorker.mjs"),
   execArgv: [],

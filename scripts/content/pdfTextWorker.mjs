@@ -1,28 +1,5 @@
 // @ts-check
-import { getDocument, VerbosityLevel } from "pdfjs-dist/legacy/build/pdf.mjs";
-
-/** A gap below this fraction of the font size is kerning, not a space. */
-const MAX_KERNING_FRACTION = 0.1;
-
-/**
- * A ligature or a change of font splits a word into items, so adjacent items are joined.
- * @param {import("pdfjs-dist").PDFPageProxy} page
- * @returns {Promise<string>}
- */
-async function extractPageText(page) {
-  const { items } = await page.getTextContent();
-  page.cleanup();
-  let text = "";
-  let previousEnd = { x: Infinity, y: Infinity };
-  for (const item of items) {
-    if (!("str" in item)) continue;
-    const [x, y] = item.transform.slice(-2);
-    const gap = Math.hypot(x - previousEnd.x, y - previousEnd.y);
-    text += gap < item.height * MAX_KERNING_FRACTION ? item.str : ` ${item.str}`;
-    previousEnd = { x: x + item.width, y };
-  }
-  return text.trim();
-}
+import { PDFiumLibrary } from "@hyzyla/pdfium";
 
 /**
  * The default export is the task that Piscina runs.
@@ -30,15 +7,14 @@ async function extractPageText(page) {
  * @returns {Promise<string[]>}
  */
 export default async function extractDocumentTexts(data) {
-  const loadingTask = getDocument({ data, verbosity: VerbosityLevel.ERRORS });
+  // Each document gets its own instance, because `getText` does not free a page's memory.
+  const library = await PDFiumLibrary.init();
   try {
-    const document = await loadingTask.promise;
-    const pageTexts = [];
-    for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
-      pageTexts.push(await extractPageText(await document.getPage(pageNumber)));
-    }
+    const document = await library.loadDocument(data);
+    const pageTexts = Array.from(document.pages(), (page) => page.getText().replace(/\s+/g, " ").trim());
+    document.destroy();
     return pageTexts;
   } finally {
-    await loadingTask.destroy();
+    library.destroy();
   }
 }

@@ -27,7 +27,7 @@ export type VolumeMedia = {
   getOptionalFile: (kind: MediaKind, id: string) => MediaFile | undefined;
 };
 
-function listMediaReferences(volume: VolumeSource): MediaReference[] {
+export function listMediaReferences(volume: VolumeSource): MediaReference[] {
   const createReferences = (records: { id: string }[], kinds: MediaKind[]): MediaReference[] =>
     records.flatMap(({ id }) =>
       kinds.map((kind) => ({ kind, id, sourcePath: getMediaPath(volume, kind, id) })),

@@ -1,5 +1,4 @@
-import { existsSync } from "node:fs";
-import { mkdir, readFile, rm } from "node:fs/promises";
+import { existsSync, mkdirSync, readFileSync, rmSync } from "node:fs";
 import path from "node:path";
 
 import difference from "lodash/difference";
@@ -11,7 +10,6 @@ import { readTextLines } from "@/scripts/sources/sourceFiles";
 import type { ContentManifest } from "@/src/data/contentSchemas";
 
 import type { CompiledVolume } from "./compileVolume";
-import { mapConcurrently } from "./mapConcurrently";
 
 const MANIFEST_PATH = "manifest.json";
 /** Lists the files that the build may replace or delete. The server serves no dotfile. */
@@ -39,12 +37,15 @@ function assertPathsUnused(outputDirectory: string, relativePaths: string[]): vo
   );
 }
 
-/** An unchanged file keeps its modification time, and so its ETag. */
-async function writeIfChanged(filePath: string, bytes: Buffer): Promise<void> {
-  if (existsSync(filePath) && bytes.equals(await readFile(filePath))) return;
-  await mkdir(path.dirname(filePath), { recursive: true });
+/**
+ * An unchanged file keeps its modification time, and so its ETag. The calls are synchronous because
+ * most files are so small that the thread pool costs more than the write.
+ */
+function writeIfChanged(filePath: string, bytes: Buffer): void {
+  if (existsSync(filePath) && bytes.equals(readFileSync(filePath))) return;
+  mkdirSync(path.dirname(filePath), { recursive: true });
   // The next build repairs a file that a power loss truncated, so `fsync` would only cost time.
-  await writeFileAtomic(filePath, bytes, { fsync: false });
+  writeFileAtomic.sync(filePath, bytes, { fsync: false });
 }
 
 /** Writes each file before the file that refers to it, so a running server stays consistent. */
@@ -53,7 +54,7 @@ export async function writeSite(
   manifest: ContentManifest,
   volumes: CompiledVolume[],
 ): Promise<void> {
-  const writeText = (relativePath: string, text: string): Promise<void> =>
+  const writeText = (relativePath: string, text: string): void =>
     writeIfChanged(path.join(outputDirectory, relativePath), Buffer.from(text));
   const mediaFiles = volumes.flatMap(({ media }) => media.files);
   const paths = [...mediaFiles.map(({ url }) => url), ...volumes.map(getVolumePath), MANIFEST_PATH];
@@ -61,17 +62,17 @@ export async function writeSite(
   assertPathsUnused(outputDirectory, difference(paths, previousPaths));
 
   // Recording first lets the next build replace or delete the files of an interrupted one.
-  await writeText(BUILD_RECORD_PATH, union(paths, previousPaths).join("\n"));
-  await mapConcurrently(mediaFiles, async ({ url, sourcePath }) =>
-    writeIfChanged(path.join(outputDirectory, url), await readFile(sourcePath)),
-  );
-  for (const volume of volumes) {
-    await writeText(getVolumePath(volume), JSON.stringify(volume.content));
+  writeText(BUILD_RECORD_PATH, union(paths, previousPaths).join("\n"));
+  for (const { url, sourcePath } of mediaFiles) {
+    writeIfChanged(path.join(outputDirectory, url), readFileSync(sourcePath));
   }
-  await writeText(MANIFEST_PATH, JSON.stringify(manifest));
+  for (const volume of volumes) {
+    writeText(getVolumePath(volume), JSON.stringify(volume.content));
+  }
+  writeText(MANIFEST_PATH, JSON.stringify(manifest));
 
-  await mapConcurrently(difference(previousPaths, paths), (obsoletePath) =>
-    rm(path.join(outputDirectory, obsoletePath), { force: true }),
-  );
-  await writeText(BUILD_RECORD_PATH, paths.join("\n"));
+  for (const obsoletePath of difference(previousPaths, paths)) {
+    rmSync(path.join(outputDirectory, obsoletePath), { force: true });
+  }
+  writeText(BUILD_RECORD_PATH, paths.join("\n"));
 }

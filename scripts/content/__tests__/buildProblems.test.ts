@@ -34,7 +34,7 @@ test("lists the problems of sources, books and media at once, without a stack tr
     expect.stringContaining("a1-1/media/videos/artikel.mp4: is not a readable .mp4 file"),
     "a1-1/media/words/tuer.m4a: does not exist",
     "a1-1/media/words/tuer.webp: is not a readable .webp file (found an unknown format)",
-    "a1-2/book.pdf: is not a readable PDF (Invalid PDF structure.)",
+    "a1-2/book.pdf: is not a readable PDF (File not in PDF format or corrupted)",
     "Problems found: 9",
   ]);
 });
