@@ -15,6 +15,8 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
+    // The global setup sets the variable, and each worker then loads this file again.
+    baseURL: process.env.WEB_APP_URL,
     launchOptions: createLaunchOptions(),
     viewport: PHONE_VIEWPORT,
     locale: "en-GB",

@@ -8,14 +8,14 @@ import type { Module } from "@/src/data/contentSchemas";
 
 import { matchLabel } from "./support/AppDriver";
 import { publishContent } from "./support/builds";
-import { PUBLISHED_DIRECTORY, SOURCE_DIRECTORY } from "./support/directories";
+import { SOURCE_DIRECTORY } from "./support/directories";
 import { test } from "./support/fixtures";
 
 test.use({
-  contentDirectory: async ({}, provide, testInfo) => {
-    const contentDirectory = testInfo.outputPath("published");
-    await cp(PUBLISHED_DIRECTORY, contentDirectory, { recursive: true });
-    await provide(contentDirectory);
+  contentDirectory: async ({ contentDirectory }, provide, testInfo) => {
+    const copyDirectory = testInfo.outputPath("published");
+    await cp(contentDirectory, copyDirectory, { recursive: true });
+    await provide(copyDirectory);
   },
 });
 
@@ -29,7 +29,6 @@ async function renameModule(sourceDirectory: string, module: Module, title: stri
 
 test("republished content appears after a relaunch", async ({
   app,
-  course,
   contentDirectory,
 }, testInfo) => {
   const { module } = app.lesson;
@@ -44,5 +43,5 @@ test("republished content appears after a relaunch", async ({
 
   await expect(app.getByRole("button", matchLabel("Ganz neu im Buch"))).toBeVisible();
   await app.openSettings();
-  await expect(app.getByText(`Content version ${course.manifest.version + 1}`)).toBeVisible();
+  await expect(app.getByText(`Content version ${app.course.manifest.version + 1}`)).toBeVisible();
 });

@@ -11,10 +11,10 @@ test("a newcomer reaches a scanned page's Words with two taps", async ({ app, pa
   await expect(app.getByRole("heading", `Words · Page ${bookPage.number}`)).toBeVisible();
 });
 
-test("each volume's page on the desk opens its Page Hub", async ({ app, course }) => {
+test("each volume's page on the desk opens its Page Hub", async ({ app }) => {
   await app.launchApp({ permission: "granted" });
 
-  for (const { code } of course.catalog.volumes) {
+  for (const { code } of app.course.catalog.volumes) {
     const deskPage = app.getByRole("button", new RegExp(`^Hold ${code} page`));
     const pageNumber = (await deskPage.getAttribute("aria-label"))?.split(" ").at(-1);
     await deskPage.click();

@@ -15,7 +15,13 @@ export async function publishContent(sourceDirectory: string, outputDirectory: s
 }
 
 export async function exportWebApp(outputDirectory: string) {
-  const options = ["--platform", "web", "--output-dir", path.resolve(outputDirectory)];
+  const options = [
+    "--platform",
+    "web",
+    "--no-minify",
+    "--output-dir",
+    path.resolve(outputDirectory),
+  ];
   // `expo export` accepts the project directory only as its last argument.
   await runNodeScript("expo/bin/cli", ["export", ...options, "dev"]);
 }

@@ -1,20 +1,15 @@
-import path from "node:path";
-
-import fastifyStatic from "@fastify/static";
 import { expect, test as baseTest } from "@playwright/test";
-import fastify from "fastify";
 
 import { type FakeServer, startFakeServer } from "@/dev/server/fakeServer";
 import { createPageRoutes } from "@/dev/server/pageRoutes";
 import { registerRecognitionRoutes } from "@/dev/server/recognitionRoutes";
 
 import { AppDriver } from "./AppDriver";
-import { type Course, readCourse } from "./course";
-import { PUBLISHED_DIRECTORY, SOURCE_DIRECTORY, WEB_EXPORT_DIRECTORY } from "./directories";
+import { readCourse } from "./course";
+import { PUBLISHED_DIRECTORY, SOURCE_DIRECTORY } from "./directories";
 import { trackPlayedMedia } from "./media";
 
 type TestFixtures = { contentDirectory: string; server: FakeServer; app: AppDriver };
-type WorkerFixtures = { course: Course; webAppUrl: string };
 
 /** The browser rejects a pending `play()` when the app pauses or replaces the media. */
 const INTERRUPTED_PLAY_PATTERN = /The play\(\) request was interrupted/;
@@ -32,21 +27,7 @@ function seedRandom() {
   };
 }
 
-export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
-  course: [({}, provide) => provide(readCourse()), { scope: "worker" }],
-
-  webAppUrl: [
-    async ({}, provide) => {
-      const server = fastify({ forceCloseConnections: true });
-      server.register(fastifyStatic, { root: path.resolve(WEB_EXPORT_DIRECTORY) });
-      await provide(await server.listen({ port: 0, host: "127.0.0.1" }));
-      await server.close();
-    },
-    { scope: "worker" },
-  ],
-
-  baseURL: ({ webAppUrl }, provide) => provide(webAppUrl),
-
+export const test = baseTest.extend<TestFixtures>({
   contentDirectory: PUBLISHED_DIRECTORY,
 
   server: async ({ contentDirectory }, provide) => {
@@ -56,7 +37,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     await server.stop();
   },
 
-  app: async ({ server, page, course }, provide) => {
+  app: async ({ server, page }, provide) => {
     const pageErrors: Error[] = [];
     page.on("pageerror", (error) => {
       if (!INTERRUPTED_PLAY_PATTERN.test(error.message)) pageErrors.push(error);
@@ -64,7 +45,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     await page.addInitScript(seedRandom);
     await trackPlayedMedia(page);
 
-    await provide(new AppDriver(page, server, course));
+    await provide(new AppDriver(page, server, readCourse()));
 
     expect(pageErrors, "uncaught page errors").toEqual([]);
   },
