@@ -27,12 +27,14 @@ export async function failStorageWrites(app: AppDriver) {
   });
 }
 
-/** Makes each storage read fail from the next launch on. */
-export async function failStorageReads(app: AppDriver) {
-  await app.page.addInitScript(() => {
-    Storage.prototype.getItem = () => {
-      throw new Error("Injected read fault");
-    };
+/** Makes every component that formats a download size throw during its render. */
+export async function failNumberFormatting(app: AppDriver) {
+  await app.page.evaluate(() => {
+    Object.assign(Number.prototype, {
+      toLocaleString: () => {
+        throw new Error("Injected render fault");
+      },
+    });
   });
 }
 

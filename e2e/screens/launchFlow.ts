@@ -1,4 +1,4 @@
-import { failStorageReads, failStorageWrites, resetServer, withholdResponses } from "./faults";
+import { failNumberFormatting, failStorageWrites, resetServer, withholdResponses } from "./faults";
 import type { ScreenFlow } from "./screenFlow";
 
 export const launchFlow: ScreenFlow = {
@@ -44,8 +44,8 @@ export const launchFlow: ScreenFlow = {
     {
       name: "error-boundary",
       enterState: async (app) => {
-        await failStorageReads(app);
-        await app.launchApp();
+        await failNumberFormatting(app);
+        await app.openSettings();
       },
       expectedText: "Oops, that went wrong",
     },

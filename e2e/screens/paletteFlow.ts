@@ -41,7 +41,11 @@ function listVolumeStates(code: VolumeCode): ScreenState[] {
     {
       name: `${prefix}-game-grid`,
       isMain: true,
-      enterState: (app) => app.pressButtons("Back", "Practise this module"),
+      enterState: async (app) => {
+        const hasTrackList = findListeningPage(app, code).page.audioIds.length > 1;
+        if (hasTrackList) await app.pressButtons("Back");
+        await app.pressButtons("Back", "Practise this module");
+      },
       expectedText: /^Quiz · /,
     },
     {
