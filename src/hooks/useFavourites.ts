@@ -4,6 +4,7 @@ import { findRecords } from "@/src/data/catalog";
 import type { Word } from "@/src/data/contentSchemas";
 import { favouritesQuery } from "@/src/services/queries";
 import { toggleFavourite } from "@/src/storage/progressStorage";
+import { createId } from "@/src/utils/createId";
 
 import { useCatalog } from "./useCatalog";
 
@@ -25,7 +26,8 @@ export function useIsFavourite(wordId: string): boolean {
 export function useToggleFavourite(): (wordId: string) => void {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: toggleFavourite,
+    mutationFn: (wordId: string) =>
+      toggleFavourite({ id: createId(), wordId, createdAt: new Date().toISOString() }),
     onSuccess: (favourites) => queryClient.setQueryData(favouritesQuery.queryKey, favourites),
   }).mutate;
 }

@@ -1,5 +1,3 @@
-import { createId } from "@/src/utils/createId";
-
 import { listKeys, removeKeys } from "./jsonStorage";
 import { createRecordList, type RecordList } from "./recordList";
 import {
@@ -15,9 +13,12 @@ import { storageKeyPrefixes, storageKeys } from "./storageKeys";
 const favouriteList = createRecordList(storageKeys.favourites, favouriteSchema);
 const quizResultList = createRecordList(storageKeys.quizResults, quizResultSchema);
 
-function getGameResultList({ playedAt }: GameResult): RecordList<GameResult> {
-  const month = playedAt.slice(0, "YYYY-MM".length);
-  return createRecordList(storageKeyPrefixes.gameResults + month, gameResultSchema);
+export function getGameResultsKey({ playedAt }: GameResult): string {
+  return storageKeyPrefixes.gameResults + playedAt.slice(0, "YYYY-MM".length);
+}
+
+function getGameResultList(result: GameResult): RecordList<GameResult> {
+  return createRecordList(getGameResultsKey(result), gameResultSchema);
 }
 
 function omitRecord<Item extends { id: string }>(records: Item[], { id }: Item): Item[] {
@@ -28,11 +29,12 @@ export async function readFavourites(): Promise<Favourite[]> {
   return (await favouriteList.readRecords()).value;
 }
 
-export function toggleFavourite(wordId: string): Promise<Favourite[]> {
+/** Adds `favourite`, or removes the stored favourite with the same `wordId`. */
+export function toggleFavourite(favourite: Favourite): Promise<Favourite[]> {
   return favouriteList.updateRecords((favourites) => {
-    const otherFavourites = favourites.filter((favourite) => favourite.wordId !== wordId);
+    const otherFavourites = favourites.filter(({ wordId }) => wordId !== favourite.wordId);
     if (otherFavourites.length < favourites.length) return otherFavourites;
-    return [...favourites, { id: createId(), wordId, createdAt: new Date().toISOString() }];
+    return [...favourites, favourite];
   });
 }
 

@@ -1,5 +1,10 @@
 import { device, fakeAsyncStorage, storeJson } from "@/dev/testing/fakeDevice";
-import { buildGameResult, buildQuizResult, GAME_RESULTS_KEY } from "@/dev/testing/practiceRecords";
+import {
+  buildFavourite,
+  buildGameResult,
+  buildQuizResult,
+  GAME_RESULTS_KEY,
+} from "@/dev/testing/practiceRecords";
 import {
   deleteProgress,
   deleteResult,
@@ -27,7 +32,7 @@ describe("concurrent writes", () => {
   });
 
   test("toggle favourites in call order", async () => {
-    await Promise.all(["cat", "dog", "cat", "fish"].map(toggleFavourite));
+    await Promise.all(["cat", "dog", "cat", "fish"].map(buildFavourite).map(toggleFavourite));
 
     expect(await readFavourites()).toMatchObject([{ wordId: "dog" }, { wordId: "fish" }]);
   });
@@ -144,7 +149,7 @@ test("deleteProgress removes results, favourites and their backups, and nothing 
   storeJson("settings", {});
   storeJson("downloadRequests", []);
   device.storage.set("favourites", TRUNCATED_JSON);
-  await toggleFavourite("cat");
+  await toggleFavourite(buildFavourite("cat"));
   await saveResult(buildQuizResult());
   await saveResult(buildGameResult());
   await saveResult(buildGameResult({ playedAt: "2027-01-01T00:00:00.000Z" }));
