@@ -17,7 +17,7 @@ test("a downloaded volume plays a word card and a video with the server stopped"
   const { volume, words, video } = app.lesson;
   await app.launchAtContents();
   await app.pressButtons(`Download ${volume.code}`);
-  await expect(app.getByText(/^Downloaded · /)).toBeVisible({ timeout: test.info().timeout });
+  await expect(app.getByText(/^Downloaded · /)).toBeVisible();
 
   await server.stop();
   await expect(fetch(`${server.url}/manifest.json`)).rejects.toThrow();
