@@ -37,13 +37,23 @@ function findSyntaxErrors(document: Document): { offset: number; message: string
   return syntaxErrors;
 }
 
-/** YAML types `12`, `7.30` and `true`. Where `schema` expects a string, this restores the text. */
-function restoreTextScalars(document: Document, schema: z.ZodType): void {
-  for (const issue of schema.safeParse(document.toJS()).error?.issues ?? []) {
+/** YAML types `12`, `7.30` and `true`. Where `issues` expect a string, this restores the text. */
+function restoreTextScalars(document: Document, issues: z.core.$ZodIssue[]): void {
+  for (const issue of issues) {
     const node = document.getIn(issue.path, true);
     const isTextExpected = issue.code === "invalid_type" && issue.expected === "string";
     if (isTextExpected && isScalar(node) && node.value !== null) node.value = node.source;
   }
+}
+
+function validateDocument<Data>(
+  document: Document,
+  schema: z.ZodType<Data>,
+): z.ZodSafeParseResult<Data> {
+  const result = schema.safeParse(document.toJS());
+  if (result.success) return result;
+  restoreTextScalars(document, result.error.issues);
+  return schema.safeParse(document.toJS(), { reportInput: true });
 }
 
 function convertSchemaIssue(issue: z.core.$ZodIssue): FieldIssue[] {
@@ -83,8 +93,7 @@ export async function readYamlFile<Data>(
     ),
   );
   if (!document.contents) throw new SourceError([`${filePath}: is empty`]);
-  restoreTextScalars(document, schema);
-  const result = schema.safeParse(document.toJS(), { reportInput: true });
+  const result = validateDocument(document, schema);
   if (!result.success) {
     const issues = result.error.issues.flatMap(convertSchemaIssue);
     throw new SourceError(formatIssues({ formatLocation }, issues));
