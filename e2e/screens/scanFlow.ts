@@ -4,7 +4,7 @@ import type { AppDriver } from "@/e2e/support/AppDriver";
 import type { Page } from "@/src/data/contentSchemas";
 import { hasDigitalContent } from "@/src/domain/pages";
 
-import type { ScreenFlow } from "./screenFlow";
+import { type ScreenFlow, waitForRendering } from "./screenFlow";
 
 /** Holds the desk's page under the camera, and makes the recognizer read `bookPages` from it. */
 async function holdPages(app: AppDriver, bookPages: Page[]) {
@@ -42,7 +42,13 @@ export const scanFlow: ScreenFlow = {
     {
       name: "scanning",
       isMain: true,
-      enterState: (app) => app.launchApp({ permission: "granted" }),
+      enterState: async (app) => {
+        await app.launchApp({ permission: "granted" });
+        await app.getByRole("switch", "Torch").waitFor();
+        await waitForRendering(app.page);
+        // Restarts the hint's timer, because the first render of the desk's pages can outlast it.
+        await app.pressButtons("Type page number", "Close");
+      },
       expectedText: "Point at a page of your book",
     },
     {
