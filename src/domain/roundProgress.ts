@@ -1,3 +1,5 @@
+import takeRightWhile from "lodash/takeRightWhile";
+
 export type Outcome = "correct" | "wrong" | "skipped";
 
 /** The state of a game or quiz. `outcomes[roundIndex]` exists once the round is answered. */
@@ -26,6 +28,11 @@ export function reduceRoundProgress(state: RoundProgress, action: RoundAction): 
     case "advance":
       return isAnswered ? { roundIndex: roundIndex + 1, outcomes } : state;
   }
+}
+
+/** Returns the number of consecutive correct answers up to the latest one. */
+export function getStreakLength({ outcomes }: RoundProgress): number {
+  return takeRightWhile(outcomes, (outcome) => outcome === "correct").length;
 }
 
 export type OptionState = "open" | "correct" | "wrong" | "unselected";

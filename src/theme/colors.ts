@@ -6,6 +6,7 @@ export const colors = {
   background: "#F5F4F1",
   surface: "#FFFFFF",
   border: "#DEDCE4",
+  outline: "#BDBBCB",
   progressTrack: "#E6E4EA",
   text: "#23213A",
   textSecondary: "#62617A",

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { TextOptionTile } from "@/src/components/round/OptionTile";
-import { PromptAndAnswers } from "@/src/components/round/RoundLayout";
+import { PromptAndAnswers } from "@/src/components/round/PromptAndAnswers";
 import { type AnswerProps, useChoice } from "@/src/components/round/useChoice";
 import { FittedText } from "@/src/components/ui/FittedText";
 import { Grid } from "@/src/components/ui/Grid";

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 
 import { TextOptionTile } from "@/src/components/round/OptionTile";
-import { PromptAndAnswers } from "@/src/components/round/RoundLayout";
+import { PromptAndAnswers } from "@/src/components/round/PromptAndAnswers";
 import { type AnswerProps, useChoice } from "@/src/components/round/useChoice";
 import { Grid } from "@/src/components/ui/Grid";
 import type { ChoiceRound } from "@/src/domain/rounds";
 import { formatWord } from "@/src/domain/words";
+import { useLayout } from "@/src/hooks/useLayout";
 import { articlePalettes } from "@/src/theme/colors";
 import { spacing } from "@/src/theme/metrics";
 
@@ -14,10 +15,11 @@ import { PictureCard } from "./PictureCard";
 type Props = AnswerProps & { round: ChoiceRound };
 
 export function FindWordBoard({ round, ...answerProps }: Props): ReactNode {
+  const { isCompact } = useLayout();
   const { getOptionProps } = useChoice(round.word, answerProps);
   return (
     <PromptAndAnswers prompt={<PictureCard word={round.word} />}>
-      <Grid columnCount={1} gap={spacing.small}>
+      <Grid columnCount={isCompact ? 2 : 1} gap={spacing.small}>
         {round.options.map((option) => (
           <TextOptionTile
             key={option.id}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FeedbackPanel } from "@/src/components/round/FeedbackPanel";
 import { MediaErrorPanel } from "@/src/components/round/MediaErrorPanel";
 import { RoundLayout } from "@/src/components/round/RoundLayout";
+import { RoundTip } from "@/src/components/round/RoundTip";
 import type { AnswerProps } from "@/src/components/round/useChoice";
 import type { RoundControls } from "@/src/components/round/useRounds";
 import { getRoundPromptUrl, listRoundPictureUrls, type Round } from "@/src/domain/rounds";
@@ -34,7 +35,14 @@ function Board({ round, ...answerProps }: AnswerProps & { round: Round }): React
   }
 }
 
-export function GameRound({ round, outcome, onAnswer, onSkip, onContinue }: Props): ReactNode {
+export function GameRound({
+  round,
+  outcome,
+  streakLength,
+  onAnswer,
+  onSkip,
+  onContinue,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const pictures = usePrefetchedPictures(listRoundPictureUrls(round));
   const hasPictures = pictures.status === "ready";
@@ -66,7 +74,11 @@ export function GameRound({ round, outcome, onAnswer, onSkip, onContinue }: Prop
   }
 
   return (
-    <RoundLayout instruction={t(`games.instructions.${round.game}`)} footer={renderFooter()}>
+    <RoundLayout
+      instruction={t(`games.instructions.${round.game}`)}
+      tip={<RoundTip text={t(`games.tips.${round.game}`)} streakLength={streakLength} />}
+      footer={renderFooter()}
+    >
       {hasPictures ? (
         <Board round={round} canAnswer={canAnswer} onAnswer={onAnswer} />
       ) : (

@@ -1,3 +1,5 @@
+import chunk from "lodash/chunk";
+import range from "lodash/range";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,20 +10,23 @@ import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useLayout } from "@/src/hooks/useLayout";
 import { usePalette } from "@/src/hooks/usePalette";
 import { colors } from "@/src/theme/colors";
-import { spacing } from "@/src/theme/metrics";
 
-const MAX_LARGE_SLOT_COUNT = 7;
+const MAX_SLOT_WIDTH = 40;
+/** A row with more slots shrinks its letters. */
+const FULL_SIZE_SLOT_COUNT = 8;
+const MAX_SLOTS_PER_ROW = 14;
 
 type Props = { state: LettersState; color: string };
 
-/** The word so far, with one underlined slot per letter. A long word wraps. */
+/** The word so far, with one underlined slot per letter. A long word wraps into even rows. */
 export function LetterSlots({ state, color }: Props): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { scale } = useLayout();
+  const { hasLargeText, scale } = useLayout();
   const { characters } = state;
   const cursorIndex = getCursorIndex(state);
-  const isShortWord = characters.length <= MAX_LARGE_SLOT_COUNT;
+  const maxSlotsPerRow = hasLargeText ? FULL_SIZE_SLOT_COUNT : MAX_SLOTS_PER_ROW;
+  const slotsPerRow = Math.ceil(characters.length / Math.ceil(characters.length / maxSlotsPerRow));
   const label = t("games.spelledSoFar", {
     letters: characters.slice(0, cursorIndex).join(" "),
     count: characters.filter(isLetter).length,
@@ -29,19 +34,30 @@ export function LetterSlots({ state, color }: Props): ReactNode {
   useAnnouncement(state.usedTileIndexes.length > 0 ? label : undefined);
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.slots}>
-      {characters.map((character, index) => (
-        <View
-          key={index}
-          style={[
-            { minWidth: (isShortWord ? 34 : 23) * scale },
-            isLetter(character) && styles.underline,
-            index === cursorIndex && { borderColor: palette.main },
-          ]}
-        >
-          <AppText variant={isShortWord ? "title" : "heading"} color={color} isCentered isGerman>
-            {index < cursorIndex || !isLetter(character) ? character : " "}
-          </AppText>
+    <View accessible role="img" aria-label={label}>
+      {chunk(range(characters.length), slotsPerRow).map((indexes) => (
+        <View key={indexes[0]} style={styles.row}>
+          {indexes.map((index) => (
+            <View
+              key={index}
+              style={[
+                { flexShrink: 1, width: MAX_SLOT_WIDTH * scale },
+                isLetter(characters[index]) && styles.underline,
+                index === cursorIndex && { borderColor: palette.main },
+              ]}
+            >
+              <AppText
+                variant="title"
+                sizeFactor={Math.min(1, FULL_SIZE_SLOT_COUNT / slotsPerRow)}
+                maxFontSizeMultiplier={1.2}
+                color={color}
+                isCentered
+                isGerman
+              >
+                {index < cursorIndex || !isLetter(characters[index]) ? characters[index] : " "}
+              </AppText>
+            </View>
+          ))}
         </View>
       ))}
     </View>
@@ -49,6 +65,6 @@ export function LetterSlots({ state, color }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  slots: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.tiny },
-  underline: { borderBottomWidth: 4, borderColor: colors.border },
+  row: { flexDirection: "row", justifyContent: "center", gap: 3 },
+  underline: { borderBottomWidth: 4, borderColor: colors.outline },
 });

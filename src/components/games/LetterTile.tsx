@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Shake } from "@/src/components/round/Shake";
 import { AppText, GERMAN_LANGUAGE_TAG } from "@/src/components/ui/AppText";
 import {
+  EDGE_HEIGHT,
   getFilledColors,
   NEUTRAL_COLORS,
   RaisedPressable,
@@ -16,6 +17,7 @@ import { joinLabels } from "@/src/utils/text";
 
 type Props = {
   letter: string;
+  size: number;
   isUsed: boolean;
   isHighlighted: boolean;
   isDisabled: boolean;
@@ -25,6 +27,7 @@ type Props = {
 
 export function LetterTile({
   letter,
+  size,
   isUsed,
   isHighlighted,
   isDisabled,
@@ -32,11 +35,10 @@ export function LetterTile({
   onPress,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { isCompact, isTablet, scale } = useLayout();
-  const sideLength = (isCompact || isTablet ? MIN_TOUCH_SIZE : 58) * scale;
-  const size = { minWidth: sideLength, minHeight: sideLength };
+  const sideLength = Math.max(MIN_TOUCH_SIZE, size * useLayout().scale);
+  const sizeStyle = { minWidth: sideLength, minHeight: sideLength };
 
-  if (isUsed) return <View style={[styles.usedTile, size]} />;
+  if (isUsed) return <View style={[styles.usedTile, sizeStyle]} />;
   return (
     <Shake shakeCount={wrongTapCount}>
       <RaisedPressable
@@ -44,7 +46,7 @@ export function LetterTile({
         accessibilityLanguage={GERMAN_LANGUAGE_TAG}
         raisedColors={isHighlighted ? getFilledColors(successPalette) : NEUTRAL_COLORS}
         disabled={isDisabled}
-        style={size}
+        style={sizeStyle}
         onPress={onPress}
       >
         <AppText variant="heading" isGerman>
@@ -56,5 +58,9 @@ export function LetterTile({
 }
 
 const styles = StyleSheet.create({
-  usedTile: { borderRadius: radii.button, backgroundColor: colors.progressTrack },
+  usedTile: {
+    marginBottom: EDGE_HEIGHT,
+    borderRadius: radii.button,
+    backgroundColor: colors.progressTrack,
+  },
 });

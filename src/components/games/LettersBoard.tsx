@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useEffectEvent, useReducer } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { PromptAndAnswers } from "@/src/components/round/RoundLayout";
+import { PromptAndAnswers } from "@/src/components/round/PromptAndAnswers";
 import type { AnswerProps } from "@/src/components/round/useChoice";
 import { AppText, Caption } from "@/src/components/ui/AppText";
 import { SpeakerButton } from "@/src/components/ui/SpeakerButton";
@@ -16,12 +16,16 @@ import {
 } from "@/src/domain/letters";
 import type { LettersRound } from "@/src/domain/rounds";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useLayout } from "@/src/hooks/useLayout";
 import { articlePalettes } from "@/src/theme/colors";
-import { spacing } from "@/src/theme/metrics";
+import { MIN_TOUCH_SIZE, spacing } from "@/src/theme/metrics";
 
 import { LetterSlots } from "./LetterSlots";
 import { LetterTile } from "./LetterTile";
 import { PictureCard } from "./PictureCard";
+
+const LARGE_TILE_SIZE = 58;
+const MAX_LARGE_TILE_COUNT = 10;
 
 type Props = AnswerProps & { round: LettersRound };
 
@@ -32,6 +36,7 @@ export function LettersBoard({ round: { word, puzzle }, canAnswer, onAnswer }: P
   const isMissed = remainingTryCount === 0;
   const isSpelled = isWordSpelled(state);
   const nextLetter = state.characters[getCursorIndex(state)];
+  const hasLargeTiles = !useLayout().isCompact && state.tiles.length <= MAX_LARGE_TILE_COUNT;
   const color = articlePalettes[word.article].main;
   const hint = isMissed
     ? t("games.followHint")
@@ -65,13 +70,14 @@ export function LettersBoard({ round: { word, puzzle }, canAnswer, onAnswer }: P
           </AppText>
         )}
         <LetterSlots state={state} color={color} />
-        <Caption isCentered>{hint}</Caption>
+        <Caption isCentered>{isSpelled ? " " : hint}</Caption>
       </View>
       <View style={styles.tiles}>
         {state.tiles.map((letter, tileIndex) => (
           <LetterTile
             key={tileIndex}
             letter={letter}
+            size={hasLargeTiles ? LARGE_TILE_SIZE : MIN_TOUCH_SIZE}
             isUsed={state.usedTileIndexes.includes(tileIndex)}
             isHighlighted={isMissed && letter === nextLetter}
             isDisabled={!canAnswer}

@@ -15,15 +15,19 @@ import { MemoryCardTile } from "./MemoryCardTile";
 import { usePictureLabel } from "./usePictureLabel";
 
 const MAX_TWO_COLUMN_CARD_COUNT = 8;
+/** A longer word would be too small to read on a third of a phone's width. */
+const MAX_THREE_COLUMN_LEMMA_LENGTH = 11;
 
 type Props = { state: MemoryState; onFlip(cardIndex: number): void };
 
 export function MemoryBoard({ state, onFlip }: Props): ReactNode {
   const { cards, faceUpIndexes, matchedWords } = state;
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isWide, hasLargeText } = useLayout();
   const getPictureLabel = usePictureLabel();
-  const uprightColumnCount = cards.length <= MAX_TWO_COLUMN_CARD_COUNT ? 2 : 3;
+  const hasLongWord = cards.some(({ word }) => word.lemma.length > MAX_THREE_COLUMN_LEMMA_LENGTH);
+  const hasWideCards = hasLongWord || hasLargeText || cards.length <= MAX_TWO_COLUMN_CARD_COUNT;
+  const uprightColumnCount = hasWideCards ? 2 : 3;
 
   function describeCard({ word, face }: MemoryCard): string {
     return face === "picture" ? getPictureLabel(word) : formatWord(word);

@@ -67,7 +67,7 @@ export function MemoryCardTile({
         <Animated.View style={[StyleSheet.absoluteFill, styles.side, backColors, backStyle]}>
           <IconBadge
             icon="feather"
-            size={52}
+            size={48}
             color={palette.onMain}
             backgroundColor={colors.highlight}
           />
@@ -78,7 +78,7 @@ export function MemoryCardTile({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, minHeight: 88 },
+  card: { flexGrow: 1, minHeight: 64 },
   side: {
     alignItems: "center",
     justifyContent: "center",
@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   front: { flexGrow: 1, padding: spacing.tiny, borderWidth: 2 },
-  picture: { flexGrow: 1, width: "80%", marginVertical: spacing.small },
+  picture: { flexGrow: 1, width: "80%", marginVertical: 2 },
   badge: { position: "absolute", top: spacing.tiny, right: spacing.tiny },
 });

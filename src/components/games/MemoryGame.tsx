@@ -56,7 +56,7 @@ export function MemoryGame({ targetWords, onFinish }: Props): ReactNode {
     <RoundShell progress={{ roundIndex: outcomes.length, outcomes }} roundCount={pairCount}>
       <RoundLayout
         instruction={t("games.instructions.memory")}
-        footer={pictures.status === "failed" ? errorPanel : undefined}
+        footer={pictures.status === "failed" && errorPanel}
       >
         {pictures.status === "ready" ? (
           <MemoryBoard

@@ -8,7 +8,7 @@ import { screenStyles } from "@/src/components/ui/Screen";
 import { useObservable } from "@/src/hooks/useObservable";
 import type { Playback } from "@/src/services/playback/playback";
 import { colors } from "@/src/theme/colors";
-import { MIN_TOUCH_SIZE, radii, spacing } from "@/src/theme/metrics";
+import { MIN_TOUCH_SIZE, spacing } from "@/src/theme/metrics";
 
 import { SeekBar } from "./SeekBar";
 import { TransportControls } from "./TransportControls";
@@ -30,6 +30,7 @@ export function FullScreenOverlay({
   const { t } = useTranslation();
   const [areControlsRequested, setAreControlsRequested] = useState(false);
   const isPlaying = useObservable(playback.state, ({ status }) => status === "playing");
+  const areControlsVisible = areControlsRequested || !isPlaying;
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -48,14 +49,14 @@ export function FullScreenOverlay({
         style={styles.exit}
         onPress={onExit}
       />
-      {subtitles}
-      {(areControlsRequested || !isPlaying) && (
+      {areControlsVisible && <View style={styles.subtitlesSwitch}>{subtitlesSwitch}</View>}
+      <View style={styles.subtitles}>{subtitles}</View>
+      {areControlsVisible && (
         <View style={styles.controls}>
           <TransportControls playback={playback} playButtonSize={MIN_TOUCH_SIZE} />
-          <View style={[screenStyles.fill, styles.seekBar]}>
+          <View style={screenStyles.fill}>
             <SeekBar playback={playback} />
           </View>
-          {subtitlesSwitch}
         </View>
       )}
     </View>
@@ -63,23 +64,16 @@ export function FullScreenOverlay({
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    alignItems: "center",
-    justifyContent: "flex-end",
-    gap: spacing.small,
-    padding: spacing.small,
-  },
+  overlay: { justifyContent: "flex-end" },
   exit: { position: "absolute", top: spacing.gap, right: spacing.gap },
+  subtitlesSwitch: { position: "absolute", top: spacing.gap, left: spacing.gap },
+  subtitles: { alignSelf: "center", margin: spacing.small },
   controls: {
-    alignSelf: "stretch",
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "center",
-    columnGap: spacing.card,
-    padding: spacing.small,
-    borderRadius: radii.sheet,
+    gap: spacing.card,
+    paddingHorizontal: spacing.card,
+    paddingVertical: spacing.small,
     backgroundColor: colors.videoBackground,
   },
-  seekBar: { minWidth: 200 },
 });

@@ -43,7 +43,7 @@ export function PlayerHeader({ track, trackType }: HeaderProps): ReactNode {
     <>
       <ScreenHeader color={onMain} />
       <View style={screenStyles.column}>
-        <Card>
+        <Card style={styles.download}>
           <DownloadRow request={request} name={track.title} title={t("downloads.download")} />
         </Card>
       </View>
@@ -84,5 +84,6 @@ export function PlayerTitle({
 
 const styles = StyleSheet.create({
   size: { flexShrink: 1, marginRight: -spacing.small },
+  download: { marginBottom: spacing.small },
   title: { paddingTop: spacing.tiny, paddingBottom: spacing.gap },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import type { Track } from "@/src/components/page/pageTracks";
@@ -26,12 +26,16 @@ export function Transcript({ track, playback }: Props): ReactNode {
     findCueIndex(cues, positionSec),
   );
   const scrollViewRef = useRef<ScrollView>(null);
-  const lineOffsets = useRef(new Map<number, number>());
+  const [lineOffsets, setLineOffsets] = useState<Record<number, number>>({});
+  const currentOffset = lineOffsets[currentIndex] ?? 0;
 
   useEffect(() => {
-    const lineOffset = lineOffsets.current.get(currentIndex) ?? 0;
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, lineOffset - SCROLL_MARGIN) });
-  }, [currentIndex]);
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, currentOffset - SCROLL_MARGIN) });
+  }, [currentOffset]);
+
+  function handleLineLayout(index: number, offset: number): void {
+    setLineOffsets((offsets) => ({ ...offsets, [index]: offset }));
+  }
 
   return (
     <Card style={styles.card}>
@@ -48,7 +52,7 @@ export function Transcript({ track, playback }: Props): ReactNode {
             label={joinLabels([speaker, text])}
             accessibilityLanguage={GERMAN_LANGUAGE_TAG}
             style={[styles.line, index === currentIndex && { backgroundColor: light }]}
-            onLayout={({ nativeEvent }) => lineOffsets.current.set(index, nativeEvent.layout.y)}
+            onLayout={({ nativeEvent }) => handleLineLayout(index, nativeEvent.layout.y)}
             onPress={() => playback.seekTo(startSec)}
           >
             {speaker !== undefined && speaker !== cues[index - 1]?.speaker && (

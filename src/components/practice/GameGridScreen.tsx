@@ -27,7 +27,7 @@ import { useScopeDescription } from "./useScopeDescription";
 export function GameGridScreen({ route, navigation }: RootScreenProps<"GameGrid">): ReactNode {
   const { scope } = route.params;
   const { t } = useTranslation();
-  const { isTablet } = useLayout();
+  const { isTablet, isCompact } = useLayout();
   const { modulesById } = useCatalog();
   const { palette } = useScopeDescription(scope);
   const { scopeWords } = useScopeContent(scope);
@@ -52,7 +52,7 @@ export function GameGridScreen({ route, navigation }: RootScreenProps<"GameGrid"
       <ScrollContent>
         <ScopeHeading scope={scope} detail={t("common.wordsCount", { count: scopeWords.length })} />
         {isMediaUnreachable && <Notice icon="wifi" message={t("practice.offline")} />}
-        <Grid columnCount={isTablet ? 3 : 2} style={styles.grid}>
+        <Grid columnCount={isTablet || isCompact ? 3 : 2} style={styles.grid}>
           {GAMES.map((game) => (
             <GameTile
               key={game}

@@ -63,13 +63,15 @@ export function GameTile({ game, starCount, disabledReason, onPress }: Props): R
       style={styles.tile}
       onPress={onPress}
     >
-      {game === "articles" ? (
-        <ArticlesPicture size={pictureSize} />
-      ) : (
-        <Thumbnail source={{ artwork: game }} size={pictureSize} isRound />
-      )}
+      <View style={isDisabled && styles.disabledPicture}>
+        {game === "articles" ? (
+          <ArticlesPicture size={pictureSize} />
+        ) : (
+          <Thumbnail source={{ artwork: game }} size={pictureSize} isRound />
+        )}
+      </View>
       <FittedText
-        variant="bodyBold"
+        variant={isCompact ? "captionBold" : "bodyBold"}
         color={isDisabled ? colors.textSecondary : colors.text}
         isCentered
       >
@@ -87,6 +89,13 @@ export function GameTile({ game, starCount, disabledReason, onPress }: Props): R
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, borderRadius: radii.tile, gap: spacing.tiny, padding: spacing.small },
+  tile: {
+    flexGrow: 1,
+    borderRadius: radii.tile,
+    gap: spacing.tiny,
+    paddingHorizontal: spacing.tiny,
+    paddingVertical: spacing.small,
+  },
+  disabledPicture: { opacity: 0.45 },
   articles: { alignItems: "center", justifyContent: "center", borderRadius: radii.round },
 });

@@ -33,13 +33,13 @@ function getResultArtwork(result: Result): ArtworkName {
 type RowProps = { result: Result; rowIndex: number; hasScopeTitle: boolean };
 
 function AttemptRow({ result, rowIndex, hasScopeTitle }: RowProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const deleteResult = useDeleteResult();
   const { title: scopeTitle } = useScopeDescription(getResultScope(result));
   const title = isGameResult(result)
     ? t(`games.names.${result.game}`)
     : t(`progress.quizNames.${result.mode}`);
-  const date = new Date(result.playedAt).toLocaleString(i18n.language, DATE_FORMAT);
+  const date = new Date(result.playedAt).toLocaleString(t("common.dateLocale"), DATE_FORMAT);
   const isPartial = isGameResult(result) && result.isPartial;
   return (
     <Card>

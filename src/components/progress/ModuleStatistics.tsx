@@ -28,7 +28,7 @@ export function ModuleStatistics({ moduleId }: { moduleId: string }): ReactNode 
   ];
 
   return (
-    <Grid columnCount={hasLargeText ? 2 : 4} gap={6} style={styles.grid}>
+    <Grid columnCount={hasLargeText ? 2 : 4} gap={spacing.tiny} style={styles.grid}>
       {statistics.map(({ name, value }) => (
         <View
           key={name}
@@ -50,7 +50,7 @@ export function ModuleStatistics({ moduleId }: { moduleId: string }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingHorizontal: spacing.card, paddingBottom: spacing.card },
+  grid: { paddingHorizontal: spacing.gap, paddingBottom: spacing.gap },
   statistic: {
     flexGrow: 1,
     paddingHorizontal: 2,

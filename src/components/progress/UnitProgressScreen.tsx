@@ -65,5 +65,5 @@ export function UnitProgressScreen({ route }: RootScreenProps<"UnitProgress">): 
 
 const styles = StyleSheet.create({
   header: { gap: spacing.gap },
-  statistics: { paddingTop: spacing.card },
+  statistics: { paddingTop: spacing.gap },
 });

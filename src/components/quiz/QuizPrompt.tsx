@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Caption } from "@/src/components/ui/AppText";
-import { Artwork } from "@/src/components/ui/Artwork";
 import { Card } from "@/src/components/ui/Card";
 import { FittedText } from "@/src/components/ui/FittedText";
 import { screenStyles } from "@/src/components/ui/Screen";
@@ -21,17 +20,14 @@ export function TextPrompt({ question: { promptText, promptAudioUrl } }: Props):
   const { isCompact } = useLayout();
   const isLarge = !isCompact && promptText.length <= MAX_LARGE_PROMPT_LENGTH;
   return (
-    <View style={styles.prompt}>
-      {!isCompact && <Artwork name="readingMascot" size={110} />}
-      <Card style={styles.card}>
-        <SpeakerButton url={promptAudioUrl} />
-        <View style={screenStyles.fill}>
-          <FittedText role="heading" variant={isLarge ? "heading" : "rowTitle"} isGerman>
-            {promptText}
-          </FittedText>
-        </View>
-      </Card>
-    </View>
+    <Card style={[styles.card, !isCompact && styles.tallCard]}>
+      <SpeakerButton url={promptAudioUrl} />
+      <View style={screenStyles.fill}>
+        <FittedText role="heading" variant={isLarge ? "heading" : "rowTitle"} isGerman>
+          {promptText}
+        </FittedText>
+      </View>
+    </Card>
   );
 }
 
@@ -53,11 +49,11 @@ export function AudioPrompt({ question }: Props): ReactNode {
 const styles = StyleSheet.create({
   prompt: { alignItems: "center", gap: spacing.small },
   card: {
-    alignSelf: "stretch",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.card,
     padding: spacing.card,
   },
+  tallCard: { paddingVertical: spacing.section },
   circle: { borderRadius: radii.round },
 });

@@ -4,7 +4,9 @@ import { SafeAreaView } from "react-native-safe-area-context";
 
 import { FeedbackPanel } from "@/src/components/round/FeedbackPanel";
 import { MediaErrorPanel } from "@/src/components/round/MediaErrorPanel";
-import { PromptAndAnswers, RoundLayout } from "@/src/components/round/RoundLayout";
+import { PromptAndAnswers } from "@/src/components/round/PromptAndAnswers";
+import { RoundLayout } from "@/src/components/round/RoundLayout";
+import { RoundTip } from "@/src/components/round/RoundTip";
 import type { RoundControls } from "@/src/components/round/useRounds";
 import { Button } from "@/src/components/ui/Button";
 import { ScreenFooter } from "@/src/components/ui/Screen";
@@ -27,6 +29,7 @@ export function QuizRound({
   question,
   mode,
   outcome,
+  streakLength,
   onAnswer,
   onContinue,
   onRestartInNormalMode,
@@ -76,6 +79,7 @@ export function QuizRound({
   return (
     <RoundLayout
       instruction={t(`quiz.instructions.${mode === "hard" ? mode : question.type}`)}
+      tip={<RoundTip text={t("quiz.tip")} streakLength={streakLength} />}
       footer={renderFooter()}
     >
       <PromptAndAnswers

@@ -10,55 +10,36 @@ import { maxWidths, spacing } from "@/src/theme/metrics";
 
 import { InputGuard } from "./InputGuard";
 
-/** About the height of the feedback panel, so that the tiles stay still when it appears. */
+/** The tip and the footer take this height in turn, so the tiles stay still after an answer. */
 const FOOTER_HEIGHT = 150;
 
 type Props = {
   instruction: string;
-  /** The feedback panel, or what precedes it. Omitted by a game that never has one. */
-  footer?: ReactNode;
+  /** Shown until there is a `footer`, except on a small phone. */
+  tip?: ReactNode;
+  footer: ReactNode;
   children: ReactNode;
 };
 
-export function RoundLayout({ instruction, footer, children }: Props): ReactNode {
+export function RoundLayout({ instruction, tip, footer, children }: Props): ReactNode {
   const { isCompact, isWide } = useLayout();
   const insets = useSafeAreaInsets();
-  const reservedHeight = footer === undefined || isCompact ? 0 : FOOTER_HEIGHT;
+  const footerHeight = footer && !isCompact ? FOOTER_HEIGHT : 0;
   return (
     <InputGuard style={screenStyles.fill}>
       <Entrance from={{ x: 32 }} style={screenStyles.fill}>
         <ScrollContent maxWidth={isWide ? maxWidths.wide : maxWidths.content}>
           <SectionLabel isCentered>{instruction}</SectionLabel>
           {children}
+          {tip && !footer && !isCompact && <View style={styles.tip}>{tip}</View>}
         </ScrollContent>
       </Entrance>
-      <View style={[styles.footer, { minHeight: reservedHeight + insets.bottom }]}>{footer}</View>
+      <View style={[styles.footer, { minHeight: footerHeight + insets.bottom }]}>{footer}</View>
     </InputGuard>
   );
 }
 
-/** Stacks a round's prompt and answers, or puts them side by side on a tablet in landscape. */
-export function PromptAndAnswers({
-  prompt,
-  children,
-}: {
-  prompt: ReactNode;
-  children: ReactNode;
-}): ReactNode {
-  const { isWide } = useLayout();
-  return (
-    <View style={[styles.body, isWide && styles.wideBody]}>
-      <View style={isWide ? styles.column : styles.prompt}>{prompt}</View>
-      <View style={isWide ? styles.column : styles.answers}>{children}</View>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
+  tip: { minHeight: FOOTER_HEIGHT - spacing.gap, justifyContent: "center" },
   footer: { justifyContent: "flex-end" },
-  body: { flexGrow: 1, gap: spacing.card },
-  wideBody: { flexDirection: "row", gap: spacing.section },
-  prompt: { flexGrow: 1, justifyContent: "center" },
-  answers: { gap: spacing.gap },
-  column: { flex: 1, justifyContent: "center", gap: spacing.gap },
 });

@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import {
+  getStreakLength,
   initialRoundProgress,
   type Outcome,
   reduceRoundProgress,
@@ -11,6 +12,7 @@ import {
 export type RoundControls = {
   /** Undefined until the current round is answered. */
   outcome: Outcome | undefined;
+  streakLength: number;
   onAnswer(isCorrect: boolean): void;
   onSkip(): void;
   onContinue(): void;
@@ -34,6 +36,7 @@ export function useRounds(roundCount: number, onFinish: (outcomes: Outcome[]) =>
     progress,
     controls: {
       outcome: outcomes.at(roundIndex),
+      streakLength: getStreakLength(progress),
       onAnswer: (isCorrect) => dispatch({ type: "answer", roundIndex, isCorrect }),
       onSkip: () => dispatch({ type: "skip", roundIndex }),
       onContinue: () => dispatch({ type: "advance", roundIndex }),

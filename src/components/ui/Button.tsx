@@ -40,7 +40,7 @@ export function Button({
   return (
     <RaisedPressable
       raisedColors={buttonColors}
-      style={[styles.button, { minHeight: (isCompact ? MIN_TOUCH_SIZE : 52) * scale }, style]}
+      style={[styles.button, { minHeight: isCompact ? MIN_TOUCH_SIZE : 52 * scale }, style]}
       {...pressableProps}
     >
       {icon && <Icon name={icon} color={buttonColors.content} />}

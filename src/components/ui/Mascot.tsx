@@ -27,5 +27,5 @@ export function Mascot({ name, size = 200, badge, backgroundColor }: Props): Rea
 
 const styles = StyleSheet.create({
   circle: { alignSelf: "center", borderRadius: radii.round },
-  badge: { position: "absolute", top: 0, right: 0 },
+  badge: { position: "absolute", top: 0, left: 0 },
 });

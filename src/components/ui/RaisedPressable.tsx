@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE, radii } from "@/src/theme/metrics";
 
 import type { ControlProps } from "./FlatPressable";
 
-const EDGE_HEIGHT = 4;
+export const EDGE_HEIGHT = 4;
 
 export type RaisedColors = { face: string; border: string; edge: string; content: string };
 

@@ -12,7 +12,7 @@ export function Star({ isEarned, size }: { isEarned: boolean; size: number }): R
     <Icon
       name="star"
       size={size}
-      color={isEarned ? colors.success : colors.border}
+      color={isEarned ? colors.success : colors.outline}
       isOutlined={!isEarned}
     />
   );

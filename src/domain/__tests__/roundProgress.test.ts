@@ -1,5 +1,6 @@
 import {
   getOptionState,
+  getStreakLength,
   initialRoundProgress,
   reduceRoundProgress,
 } from "@/src/domain/roundProgress";
@@ -29,4 +30,10 @@ test("a wrong selection at index 0 marks itself and the answer", () => {
     "correct",
     "unselected",
   ]);
+});
+
+test("a wrong answer restarts the streak", () => {
+  const outcomes = ["correct", "wrong", "correct", "correct"];
+
+  expect(getStreakLength({ roundIndex: 4, outcomes })).toBe(2);
 });
