@@ -34,7 +34,9 @@ function createAppProject(platform) {
 const nodeProject = {
   displayName: "node",
   testEnvironment: "node",
-  roots: ["scripts", "server", "plugins", "modules", "dev"].map((directory) => `<rootDir>/${directory}`),
+  roots: ["scripts", "server", "plugins", "modules", "dev"].map(
+    (directory) => `<rootDir>/${directory}`,
+  ),
   testMatch: ["**/__tests__/*.test.ts"],
   moduleNameMapper,
 };

@@ -42,5 +42,7 @@ export function createBrowserServices(pageUrl: URL): AppServices {
     networkMonitor: createFakeNetworkMonitor(parameters.connection),
     // A browser window cannot be rotated.
     screenOrientation: { lockLandscape: async () => {}, lockPortrait: async () => {} },
+    // react-native-web implements neither call.
+    screenReader: { announceMessage: () => {}, moveFocus: () => {} },
   };
 }

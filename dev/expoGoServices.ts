@@ -4,6 +4,7 @@ import type { AppServices } from "@/src/services/appServices";
 import { createDeviceFileStore } from "@/src/services/device/deviceFileStore";
 import { createDeviceNetworkMonitor } from "@/src/services/device/deviceNetworkMonitor";
 import { createDeviceScreenOrientation } from "@/src/services/device/deviceScreenOrientation";
+import { createDeviceScreenReader } from "@/src/services/device/deviceScreenReader";
 
 import { createDeskCamera } from "./fakes/deskCamera";
 import { createFakeCameraState } from "./fakes/fakeCamera";
@@ -19,5 +20,6 @@ export function createExpoGoServices(): AppServices {
     fileStore: createDeviceFileStore({ excludeFromBackup: () => {} }),
     networkMonitor: createDeviceNetworkMonitor(),
     screenOrientation: createDeviceScreenOrientation(),
+    screenReader: createDeviceScreenReader(),
   };
 }

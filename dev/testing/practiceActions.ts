@@ -49,5 +49,7 @@ export async function pressWithinOneFrame(names) {
 }
 
 export function listAnnouncements() {
-  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat();
+  return jest
+    .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
+    .mock.calls.map(([message]) => message);
 }

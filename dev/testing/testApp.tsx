@@ -5,10 +5,12 @@ import { createFakeCamera, createFakeCameraState } from "@/dev/fakes/fakeCamera"
 import { createFakeDisk, createFakeFileStore } from "@/dev/fakes/fakeFileStore";
 import { createFakeNetworkMonitor } from "@/dev/fakes/fakeNetworkMonitor";
 import { App } from "@/src/App";
+import { createDeviceScreenReader } from "@/src/services/device/deviceScreenReader";
 
 import { fakePlayers } from "./fakePlayers";
 import { createFixtureCourse } from "./fixtureCourse";
 import { startFixtureServer } from "./fixtureServer";
+import { TAB_ROLE } from "./userActions";
 
 function CameraScene() {
   return <View testID="camera-preview" />;
@@ -33,6 +35,7 @@ export async function installApp(course = createFixtureCourse()) {
     ...createFakeCamera(cameraState, CameraScene),
     fileStore: createFakeFileStore(disk),
     networkMonitor: createFakeNetworkMonitor(),
+    screenReader: createDeviceScreenReader(),
     screenOrientation: {
       lockLandscape: jest.fn(async () => {}),
       lockPortrait: jest.fn(async () => {}),
@@ -46,7 +49,7 @@ export async function installApp(course = createFixtureCourse()) {
 
   async function launch() {
     mount();
-    await screen.findAllByRole("tab");
+    await screen.findAllByRole(TAB_ROLE, { selected: true });
   }
 
   async function relaunch() {

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 import { deviceEvents } from "./fakeDevice";
 import { listPlayingPlayers } from "./fakePlayers";
+
+export const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 function canReceiveTouches(element) {
   if (!element) return true;
@@ -30,7 +32,7 @@ export function listControlLabels(name, role = "button") {
 }
 
 export function openTab(name) {
-  return pressControl(name, "tab");
+  return pressControl(name, TAB_ROLE);
 }
 
 export async function typePageNumber(pageNumber) {
@@ -60,4 +62,11 @@ export function findPlayingPlayer(uriPattern) {
     expect(players.map(({ uri }) => uri)).toEqual([expect.stringMatching(uriPattern)]);
     return players[0];
   });
+}
+
+export function listTabLabels() {
+  return screen
+    .getAllByRole(TAB_ROLE)
+    .filter(({ props }) => props.accessibilityState.selected !== undefined)
+    .map(({ props }) => props.accessibilityLabel);
 }

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { launchApp } from "@/dev/testing/testApp";
 import {
@@ -135,6 +135,14 @@ test("Back in full screen returns to the upright player", async () => {
   expect(lockPortrait.mock.invocationCallOrder.at(-1)).toBeGreaterThan(
     lockLandscape.mock.invocationCallOrder[0],
   );
+});
+
+test("a screen reader's adjustment of the seek bar seeks", async () => {
+  const { player } = await startPlaying(LISTENING);
+
+  fireEvent(screen.getByLabelText("Position"), "valueChange", 3);
+
+  expect(player.currentTime).toBe(3);
 });
 
 test("the slow switch sets the rate to 0.75", async () => {

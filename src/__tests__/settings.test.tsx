@@ -5,7 +5,7 @@ import { pressControls } from "@/dev/testing/practiceActions";
 import { buildFavourite } from "@/dev/testing/practiceRecords";
 import { downloadVolume, openSettings } from "@/dev/testing/settingsActions";
 import { launchApp } from "@/dev/testing/testApp";
-import { findControl, listControlLabels, pressControl } from "@/dev/testing/userActions";
+import { findControl, listTabLabels, pressControl } from "@/dev/testing/userActions";
 import { DownloadRow } from "@/src/components/downloads/DownloadRow";
 
 async function launchToSettings() {
@@ -142,7 +142,7 @@ describe("the language", () => {
     await screen.findByRole("heading", { name: "Einstellungen" });
     await app.relaunch();
 
-    expect(listControlLabels(/./, "tab")).toEqual(GERMAN_TAB_LABELS);
+    expect(listTabLabels()).toEqual(GERMAN_TAB_LABELS);
   });
 
   test("is German on a German device", async () => {
@@ -150,6 +150,6 @@ describe("the language", () => {
 
     await launchApp();
 
-    expect(listControlLabels(/./, "tab")).toEqual(GERMAN_TAB_LABELS);
+    expect(listTabLabels()).toEqual(GERMAN_TAB_LABELS);
   });
 });

@@ -27,6 +27,12 @@ export function markPageOpened(state: ScanState, pageId: string): ScanState {
   return { ...state, absentFrameCount: 0, openedPageId: pageId };
 }
 
+/** For a page that was opened without the camera, which may still be above that page. */
+export function assumePageInFrame(state: ScanState, page: Page): ScanState {
+  if (state.openedPageId !== null) return state;
+  return { matchedPages: [page], absentFrameCount: 0, openedPageId: page.id };
+}
+
 export function applyFrame(state: ScanState, textBoxes: TextBox[], pages: Page[]): ScanState {
   const matchedPages = matchPages(textBoxes, pages);
   if (matchedPages.length > 0) return { ...state, matchedPages, absentFrameCount: 0 };

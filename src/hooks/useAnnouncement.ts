@@ -1,9 +1,11 @@
 import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+
+import { useRuntime } from "./useRuntime";
 
 /** Makes the screen reader speak `message` on mount and whenever it changes. */
 export function useAnnouncement(message: string | undefined): void {
+  const { screenReader } = useRuntime();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message) screenReader.announceMessage(message);
+  }, [message, screenReader]);
 }

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { FittedText } from "@/src/components/ui/FittedText";
 import { FlatPressable } from "@/src/components/ui/FlatPressable";
@@ -11,6 +11,9 @@ import { maxWidths, radii, spacing } from "@/src/theme/metrics";
 
 /** In the order of the navigator's screens. Each name is both an icon and a text key. */
 const TAB_NAMES = ["scan", "book", "practice", "progress"] as const;
+
+/** iOS has no trait for the tab role, so VoiceOver would not present a tab as a control. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 /** Unlike the default tab bar, this one has no fixed height and grows with the text size. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -32,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <FlatPressable
               key={tabName}
-              role="tab"
+              role={TAB_ROLE}
               label={t(`tabs.${tabName}`)}
               aria-selected={isSelected}
               style={styles.tab}

@@ -1,4 +1,5 @@
 import { useAudioPlayer } from "expo-audio";
+import noop from "lodash/noop";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +9,7 @@ import { Mascot } from "@/src/components/ui/Mascot";
 import { LightStatusBar, Screen, screenStyles } from "@/src/components/ui/Screen";
 import { useVolumePalette } from "@/src/hooks/usePalette";
 import { createAudioAdapter, holdPlaybackRate } from "@/src/services/playback/audioAdapter";
-import { AUDIO_PLAYER_OPTIONS } from "@/src/services/playback/audioSession";
+import { AUDIO_PLAYER_OPTIONS, configureAudioSession } from "@/src/services/playback/audioSession";
 import { colors } from "@/src/theme/colors";
 
 import { PlayerControls, PlayerOption } from "./PlayerControls";
@@ -23,6 +24,8 @@ export function ListeningPlayer({ page, track, onFailure }: PlayerProps): ReactN
   const palette = useVolumePalette(page.volumeId);
   const [isSlow, setIsSlow] = useState(false);
   const [isTranscriptVisible, setIsTranscriptVisible] = useState(false);
+  // On iOS, a video leaves the session mixing with other apps' sound.
+  useEffect(() => void configureAudioSession().catch(noop), []);
   const player = useAudioPlayer({ uri: useInitialMediaUri(track.url) }, AUDIO_PLAYER_OPTIONS);
   const playback = usePlayback({
     adapter: createAudioAdapter(player),

@@ -11,12 +11,21 @@ import { colors } from "@/src/theme/colors";
 import { MIN_TOUCH_SIZE, spacing } from "@/src/theme/metrics";
 import { formatSeconds } from "@/src/utils/text";
 
+const MIN_ADJUSTMENT_SEC = 0.5;
+
 export function SeekBar({ playback }: { playback: Playback }): ReactNode {
   const { t } = useTranslation();
   const { onMain } = usePalette();
   const positionSec = useObservable(playback.state, (state) => state.positionSec);
   // The value is held during a drag, because a new one would move the thumb from under the finger.
   const [dragStartSec, setDragStartSec] = useState<number | null>(null);
+  const sliderSec = dragStartSec ?? positionSec;
+
+  // A screen reader changes the value without a drag.
+  function handleValueChange(targetSec: number): void {
+    const isAdjustment = Math.abs(targetSec - sliderSec) > MIN_ADJUSTMENT_SEC;
+    if (isAdjustment && dragStartSec === null) void playback.seekTo(targetSec);
+  }
 
   function handleSlidingComplete(targetSec: number): void {
     void playback.seekTo(targetSec);
@@ -35,12 +44,13 @@ export function SeekBar({ playback }: { playback: Playback }): ReactNode {
         aria-valuenow={Math.floor(positionSec)}
         accessibilityLabel={t("player.position")}
         style={styles.slider}
-        value={dragStartSec ?? positionSec}
+        value={sliderSec}
         maximumValue={playback.durationSec}
         minimumTrackTintColor={onMain}
         maximumTrackTintColor={colors.highlightStrong}
         thumbTintColor={onMain}
         tapToSeek
+        onValueChange={handleValueChange}
         onSlidingStart={setDragStartSec}
         onSlidingComplete={handleSlidingComplete}
       />

@@ -58,7 +58,6 @@ export function SentenceBuilder({
   }
 
   function handleDrop(tileIndex: number, translation: Point): void {
-    setDraggedTileIndex(null);
     if (Math.hypot(translation.x, translation.y) <= MAX_TAP_DISTANCE) return handlePress(tileIndex);
 
     const [origin] = measureSlots([tileIndex]).map(getCenter);
@@ -86,6 +85,7 @@ export function SentenceBuilder({
           isEnabled={isEnabled}
           onPress={() => handlePress(tileIndex)}
           onDragStart={() => setDraggedTileIndex(tileIndex)}
+          onDragEnd={() => setDraggedTileIndex(null)}
           onDrop={(translation) => handleDrop(tileIndex, translation)}
         />
       </View>
@@ -103,6 +103,8 @@ export function SentenceBuilder({
       <View
         role="group"
         aria-label={t("quiz.sentence")}
+        // If it were flattened, the change of `zIndex` would remount a tile and cancel its drag.
+        collapsable={false}
         style={[
           styles.tiles,
           styles.sentence,

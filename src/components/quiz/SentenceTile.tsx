@@ -56,10 +56,18 @@ type Props = {
   isEnabled: boolean;
   onPress(): void;
   onDragStart(): void;
+  onDragEnd(): void;
+  /** Not called for a drag that the system cancels. */
   onDrop(translation: Point): void;
 };
 
-export function SentenceTile({ onPress, onDragStart, onDrop, ...faceProps }: Props): ReactNode {
+export function SentenceTile({
+  onPress,
+  onDragStart,
+  onDragEnd,
+  onDrop,
+  ...faceProps
+}: Props): ReactNode {
   const translation = useSharedValue(NO_TRANSLATION);
   // The release of a drag can also arrive as a press.
   const wasDragged = useSharedValue(false);
@@ -69,8 +77,8 @@ export function SentenceTile({ onPress, onDragStart, onDrop, ...faceProps }: Pro
     return { transform: [{ translateX: x }, { translateY: y }, { scale: isLifted ? 1.1 : 1 }] };
   });
 
-  function handleDrop(finalTranslation: Point): void {
-    onDrop(finalTranslation);
+  function handleDragEnd(): void {
+    onDragEnd();
     translation.set(NO_TRANSLATION);
   }
 
@@ -88,7 +96,10 @@ export function SentenceTile({ onPress, onDragStart, onDrop, ...faceProps }: Pro
     .onUpdate(({ translationX, translationY }) =>
       translation.set({ x: translationX, y: translationY }),
     )
-    .onEnd(() => scheduleOnRN(handleDrop, translation.get()));
+    .onEnd((_, isReleased) => {
+      if (isReleased) scheduleOnRN(onDrop, translation.get());
+      scheduleOnRN(handleDragEnd);
+    });
 
   return (
     <GestureDetector gesture={dragGesture}>

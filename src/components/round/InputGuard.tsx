@@ -9,7 +9,12 @@ type Props = { style?: StyleProp<ViewStyle>; children: ReactNode };
 /** Ignores touches briefly after mounting, so the second tap of a double tap hits nothing. */
 export function InputGuard({ style, children }: Props): ReactNode {
   const isEnabled = useHasElapsed(durationsMs.long);
-  return <View style={[style, !isEnabled && styles.disabled]}>{children}</View>;
+  // A flattened view would detach and reinsert its native children when `pointerEvents` changes.
+  return (
+    <View collapsable={false} style={[style, !isEnabled && styles.disabled]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({ disabled: { pointerEvents: "none" } });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SectionLabel } from "@/src/components/ui/AppText";
 import { Entrance } from "@/src/components/ui/Entrance";
 import { screenStyles, ScrollContent } from "@/src/components/ui/Screen";
+import { useInitialFocus } from "@/src/hooks/useInitialFocus";
 import { useLayout } from "@/src/hooks/useLayout";
 import { maxWidths, spacing } from "@/src/theme/metrics";
 
@@ -24,12 +25,15 @@ type Props = {
 export function RoundLayout({ instruction, tip, footer, children }: Props): ReactNode {
   const { isCompact, isWide } = useLayout();
   const insets = useSafeAreaInsets();
+  const instructionRef = useInitialFocus();
   const footerHeight = footer && !isCompact ? FOOTER_HEIGHT : 0;
   return (
     <InputGuard style={screenStyles.fill}>
       <Entrance from={{ x: 32 }} style={screenStyles.fill}>
         <ScrollContent maxWidth={isWide ? maxWidths.wide : maxWidths.content}>
-          <SectionLabel isCentered>{instruction}</SectionLabel>
+          <SectionLabel ref={instructionRef} isCentered>
+            {instruction}
+          </SectionLabel>
           {children}
           {tip && !footer && !isCompact && <View style={styles.tip}>{tip}</View>}
         </ScrollContent>

@@ -6,11 +6,13 @@ import type { Page } from "@/src/data/contentSchemas";
 import type { TextBox } from "@/src/domain/pageMatching";
 import {
   applyFrame,
+  assumePageInFrame,
   getPageToOpen,
   initialScanState,
   markPageOpened,
 } from "@/src/domain/scanState";
 import { useRuntime } from "@/src/hooks/useRuntime";
+import { useSetting } from "@/src/hooks/useSettings";
 
 const VIBRATION_DURATION_MS = 60;
 
@@ -25,6 +27,13 @@ export function usePageScan(pages: Page[]): PageScan {
   const navigation = useRootNavigation();
   const { trackEvent } = useRuntime();
   const [scanState, setScanState] = useState(initialScanState);
+  const lastPageId = useSetting("lastPageId");
+  const [previousLastPageId, setPreviousLastPageId] = useState(lastPageId);
+  if (lastPageId !== previousLastPageId) {
+    setPreviousLastPageId(lastPageId);
+    const lastPage = pages.find(({ id }) => id === lastPageId);
+    if (lastPage) setScanState(assumePageInFrame(scanState, lastPage));
+  }
 
   function openPage(page: Page): void {
     setScanState((state) => markPageOpened(state, page.id));

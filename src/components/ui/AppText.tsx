@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { Text, type TextProps } from "react-native";
 
 import { useLayout } from "@/src/hooks/useLayout";
@@ -8,6 +8,7 @@ import { MAX_FONT_SCALE, type TextVariant, textVariants } from "@/src/theme/typo
 export const GERMAN_LANGUAGE_TAG = "de-DE";
 
 export type AppTextProps = TextProps & {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: string;
   isCentered?: boolean;

@@ -34,8 +34,8 @@ export function BottomSheet({ title, children }: Props): ReactNode {
   const dragGesture = Gesture.Pan()
     .activeOffsetY(10)
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) scheduleOnRN(closeSheet);
+    .onEnd(({ translationY }, isReleased) => {
+      if (isReleased && translationY > DISMISS_DISTANCE) scheduleOnRN(closeSheet);
       else dragOffset.set(withTiming(0));
     });
 

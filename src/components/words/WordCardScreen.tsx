@@ -45,9 +45,10 @@ export function WordCardScreen({ route }: RootScreenProps<"WordCard">): ReactNod
     .activeOffsetX([-15, 15])
     .failOffsetY([-15, 15])
     .onUpdate(({ translationX }) => swipeOffset.set(translationX))
-    .onEnd(({ translationX }) => {
+    .onEnd(({ translationX }, isReleased) => {
       swipeOffset.set(withTiming(0, { duration: durationsMs.short }));
-      if (Math.abs(translationX) > SWIPE_DISTANCE) scheduleOnRN(moveBy, -Math.sign(translationX));
+      const isSwipe = isReleased && Math.abs(translationX) > SWIPE_DISTANCE;
+      if (isSwipe) scheduleOnRN(moveBy, -Math.sign(translationX));
     });
 
   if (!word) return <MissingContentScreen />;

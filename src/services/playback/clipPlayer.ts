@@ -42,7 +42,9 @@ export function createClipPlayer(mediaLibrary: MediaLibrary): ClipPlayer {
     const clip = currentClip.getValue();
     if (!clip || clip.status === "failed") return;
     if (status.error) return failClip();
-    if (status.didJustFinish) return stopClip();
+    // The system pauses the player for a call, or when headphones are unplugged.
+    const isInterrupted = clip.status === "playing" && !status.playing && !status.isBuffering;
+    if (status.didJustFinish || isInterrupted) return stopClip();
     if (status.playing && !status.isBuffering && status.currentTime > 0) {
       restartStallTimer();
       if (clip.status === "loading") currentClip.setValue({ ...clip, status: "playing" });
