@@ -15,7 +15,7 @@ export class FakePlayer {
   status = "idle";
   playbackRate = 1;
   private positionSec = 0;
-  private shouldPlay = false;
+  private isPlayRequested = false;
   private request = new AbortController();
   private emitter = new EventEmitter();
 
@@ -25,7 +25,7 @@ export class FakePlayer {
   }
 
   get playing() {
-    return this.shouldPlay && this.status === "readyToPlay";
+    return this.isPlayRequested && this.status === "readyToPlay";
   }
 
   get currentTime() {
@@ -53,13 +53,13 @@ export class FakePlayer {
 
   play() {
     this.assertNotReleased();
-    this.shouldPlay = true;
+    this.isPlayRequested = true;
     this.emitStatus();
   }
 
   pause() {
     this.assertNotReleased();
-    this.shouldPlay = false;
+    this.isPlayRequested = false;
     this.emitStatus();
   }
 
@@ -78,7 +78,7 @@ export class FakePlayer {
 
   /** For tests. As on a phone, the end appears in one event only. */
   playToEnd() {
-    this.shouldPlay = false;
+    this.isPlayRequested = false;
     this.emitter.emit("playToEnd");
     this.emitStatus({ didJustFinish: true });
     this.emitStatus();

@@ -124,7 +124,7 @@ test("subtitles can be switched off", async () => {
   expect(screen.queryByText("Hallo, Jonas!")).toBeNull();
 });
 
-test("Back in full screen returns to the upright player", async () => {
+test("Back in full screen returns to the portrait player", async () => {
   const { app } = await startPlaying(VIDEO);
   const { lockLandscape, lockPortrait } = app.services.screenOrientation;
   await pressControl("Full screen");

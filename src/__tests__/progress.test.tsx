@@ -139,7 +139,7 @@ test("the summary reports a failed save, which keeps earlier results and can be 
   expect(listStoredGameResults()).toMatchObject([{ total: 10 }, { total: 1 }]);
 });
 
-test("launches with corrupt stored values and shows the intact records", async () => {
+test("launches with corrupt stored values and shows the valid records", async () => {
   device.storage.set("favourites", '[{"id":"1","wordId":"sci');
   storeJson("quizResults", { length: 1 });
   storeJson(GAME_RESULTS_KEY, [null, buildGameResult({ total: "ten" }), buildGameResult()]);

@@ -9,16 +9,16 @@ function getPictureHash({ imageUrl }: Word): string {
 }
 
 /** A picture's label is its translation, so a screen reader would name both pictures alike. */
-function haveSameTranslation(first: Word, second: Word): boolean {
+function hasSameTranslation(first: Word, second: Word): boolean {
   const translation = getTranslation(first);
   return translation !== undefined && translation === getTranslation(second);
 }
 
-function areConfusable(first: Word, second: Word): boolean {
+function isConfusablePair(first: Word, second: Word): boolean {
   return (
     first.lemma.toLowerCase() === second.lemma.toLowerCase() ||
     getPictureHash(first) === getPictureHash(second) ||
-    haveSameTranslation(first, second)
+    hasSameTranslation(first, second)
   );
 }
 
@@ -36,7 +36,7 @@ export function addDistinctWords(
   const remainingCandidates = [...candidates];
   while (distinctWords.length < count && remainingCandidates.length > 0) {
     const candidate = removeRandomItem(remainingCandidates, random);
-    if (!distinctWords.some((word) => areConfusable(word, candidate))) {
+    if (!distinctWords.some((word) => isConfusablePair(word, candidate))) {
       distinctWords.push(candidate);
     }
   }

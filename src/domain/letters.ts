@@ -46,7 +46,7 @@ export function isWordSpelled(state: LettersState): boolean {
 }
 
 /** The word is missed when this reaches 0. */
-export function countRemainingTries({ wrongTileIndexes }: LettersState): number {
+export function countRemainingAttempts({ wrongTileIndexes }: LettersState): number {
   return Math.max(0, MAX_WRONG_TAP_COUNT - wrongTileIndexes.length);
 }
 

@@ -26,14 +26,18 @@ export function removeTile(sentenceTileIndexes: number[], tileIndex: number): nu
   return sentenceTileIndexes.filter((index) => index !== tileIndex);
 }
 
-/** Inserts `tileIndex` at `position` among the sentence's other tiles, by default at the end. */
+/** Inserts `tileIndex` at `insertionIndex` among the other tiles, by default at the end. */
 export function insertTile(
   sentenceTileIndexes: number[],
   tileIndex: number,
-  position: number = sentenceTileIndexes.length,
+  insertionIndex: number = sentenceTileIndexes.length,
 ): number[] {
   const otherIndexes = removeTile(sentenceTileIndexes, tileIndex);
-  return [...otherIndexes.slice(0, position), tileIndex, ...otherIndexes.slice(position)];
+  return [
+    ...otherIndexes.slice(0, insertionIndex),
+    tileIndex,
+    ...otherIndexes.slice(insertionIndex),
+  ];
 }
 
 export function getCenter({ x, y, width, height }: Rectangle): Point {
@@ -41,7 +45,7 @@ export function getCenter({ x, y, width, height }: Rectangle): Point {
 }
 
 /** Returns how many of `tileBounds`, which wrap over rows in reading order, precede `dropPoint`. */
-export function findDropPosition(tileBounds: Rectangle[], dropPoint: Point): number {
+export function findDropIndex(tileBounds: Rectangle[], dropPoint: Point): number {
   const nearestRow = minBy(tileBounds, (bounds) => Math.abs(getCenter(bounds).y - dropPoint.y));
   const isBelowLastRow = tileBounds.every(({ y, height }) => y + height <= dropPoint.y);
   if (!nearestRow || isBelowLastRow) return tileBounds.length;

@@ -18,7 +18,7 @@ const storedVolumeSchema = z.object({
 
 export type StoredVolume = z.infer<typeof storedVolumeSchema>;
 
-/** `volumes` lacks each volume of `manifest` whose stored value is missing or damaged. */
+/** `volumes` lacks each volume of `manifest` whose stored value is missing or corrupt. */
 export type StoredCatalog = { manifest: ContentManifest; volumes: StoredVolume[] };
 
 export class CatalogWriteError extends Error {}

@@ -3,8 +3,8 @@ import PQueue from "p-queue";
 
 import { storageKeyPrefixes } from "./storageKeys";
 
-/** `isIntact` is false when part of the stored text is missing from `value`. */
-export type ReadResult<Value> = { value: Value; isIntact: boolean };
+/** `isValid` is false when part of the stored text is missing from `value`. */
+export type ReadResult<Value> = { value: Value; isValid: boolean };
 
 /** `json` is `undefined` for a missing key and `null` for text that is not JSON. */
 export type ValueParser<Value> = (json: unknown) => ReadResult<Value>;
@@ -20,7 +20,7 @@ function parseJson(text: string | null): unknown {
   }
 }
 
-/** Returns null for a damaged value. iOS rejects the read of a value whose file is not UTF-8. */
+/** Returns null for a corrupt value. iOS rejects the read of a value whose file is not UTF-8. */
 export function readJson(key: string): Promise<unknown> {
   return AsyncStorage.getItem(key).then(parseJson, () => null);
 }
@@ -29,7 +29,7 @@ export function writeJson(key: string, value: unknown): Promise<void> {
   return writeQueue.add(() => AsyncStorage.setItem(key, JSON.stringify(value)));
 }
 
-/** Reads, updates and writes `key` with no other write in between. Backs up a damaged value. */
+/** Reads, updates and writes `key` with no other write in between. Backs up a corrupt value. */
 export function updateJson<Value>(
   key: string,
   parseValue: ValueParser<Value>,
@@ -37,8 +37,8 @@ export function updateJson<Value>(
 ): Promise<Value> {
   return writeQueue.add(async () => {
     const text = await AsyncStorage.getItem(key);
-    const { value, isIntact } = parseValue(parseJson(text));
-    if (text !== null && !isIntact) {
+    const { value, isValid } = parseValue(parseJson(text));
+    if (text !== null && !isValid) {
       await AsyncStorage.setItem(`${storageKeyPrefixes.backup}${key}:${Date.now()}`, text);
     }
     const updatedValue = updateValue(value);
@@ -52,9 +52,9 @@ export async function listKeys(prefix: string): Promise<string[]> {
   return keys.filter((key) => key.startsWith(prefix)).sort();
 }
 
-export function removeKeys(shouldRemove: (key: string) => boolean): Promise<void> {
+export function removeKeys(isObsoleteKey: (key: string) => boolean): Promise<void> {
   return writeQueue.add(async () => {
-    const keys = (await AsyncStorage.getAllKeys()).filter(shouldRemove);
+    const keys = (await AsyncStorage.getAllKeys()).filter(isObsoleteKey);
     await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
   });
 }

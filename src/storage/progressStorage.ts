@@ -65,7 +65,7 @@ export async function deleteResult(result: GameResult | QuizResult): Promise<voi
   }
 }
 
-/** Deletes all favourites and results, and the backups of their damaged values. */
+/** Deletes all favourites and results, and the backups of their corrupt values. */
 export function deleteProgress(): Promise<void> {
   const prefixes = [
     storageKeys.favourites,

@@ -10,9 +10,9 @@ export type RecordList<Item> = {
 /** Accesses the JSON array under `key`. A record that fails `schema` does not affect the others. */
 export function createRecordList<Item>(key: string, schema: z.ZodType<Item>): RecordList<Item> {
   function parseRecords(json: unknown = []): ReadResult<Item[]> {
-    if (!Array.isArray(json)) return { value: [], isIntact: false };
+    if (!Array.isArray(json)) return { value: [], isValid: false };
     const records = json.flatMap((item) => schema.safeParse(item).data ?? []);
-    return { value: records, isIntact: records.length === json.length };
+    return { value: records, isValid: records.length === json.length };
   }
 
   return {

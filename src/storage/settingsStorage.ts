@@ -12,7 +12,7 @@ const FIRST_LAUNCH_SETTINGS = { analyticsOn: true };
 function parseSettings(json: unknown = FIRST_LAUNCH_SETTINGS): ReadResult<Settings> {
   const fields = storedSettingsSchema.safeParse(json).data ?? storedSettingsSchema.parse({});
   const settings = { ...fields, installId: fields.installId ?? createId() };
-  return { value: settings, isIntact: isEqual(settings, json) };
+  return { value: settings, isValid: isEqual(settings, json) };
 }
 
 export function writeSettings(changes: Partial<Settings>): Promise<Settings> {
@@ -22,10 +22,10 @@ export function writeSettings(changes: Partial<Settings>): Promise<Settings> {
   }));
 }
 
-/** Reads the settings, and stores them with a new `installId` if they are missing or damaged. */
+/** Reads the settings, and stores them with a new `installId` if they are missing or corrupt. */
 export async function loadSettings(): Promise<Settings> {
-  const { value: settings, isIntact } = parseSettings(await readJson(storageKeys.settings));
-  if (!isIntact) {
+  const { value: settings, isValid } = parseSettings(await readJson(storageKeys.settings));
+  if (!isValid) {
     // A full disk must not prevent the launch. The next launch repeats both writes.
     await Promise.allSettled([
       writeJson(storageKeys.schemaVersion, SCHEMA_VERSION),

@@ -12,6 +12,6 @@ export const storageKeyPrefixes = {
   volume: "volume:",
   /** Followed by the month, as YYYY-MM. Android cannot read a value above about 2 MB. */
   gameResults: "gameResults:",
-  /** Followed by the key of a damaged value and the time of the copy. */
+  /** Followed by the key of a corrupt value and the time of the copy. */
   backup: "backup:",
 } as const;

@@ -66,8 +66,8 @@ export function GameRound({
     return (
       <MediaErrorPanel
         message={t(hasPictures ? "games.soundFailed" : "games.picturesFailed")}
-        alternativeLabel={t("games.skip")}
-        onAlternative={onSkip}
+        secondaryActionLabel={t("games.skip")}
+        onSecondaryAction={onSkip}
         onRetry={hasPictures ? prompt.playClip : pictures.retryPrefetch}
       />
     );

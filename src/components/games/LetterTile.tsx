@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Shake } from "@/src/components/round/Shake";
+import { ShakeAnimation } from "@/src/components/round/ShakeAnimation";
 import { AppText, GERMAN_LANGUAGE_TAG } from "@/src/components/ui/AppText";
 import {
   EDGE_HEIGHT,
@@ -40,7 +40,7 @@ export function LetterTile({
 
   if (isUsed) return <View style={[styles.usedTile, sizeStyle]} />;
   return (
-    <Shake shakeCount={wrongTapCount}>
+    <ShakeAnimation shakeCount={wrongTapCount}>
       <RaisedPressable
         label={joinLabels([letter, isHighlighted && t("games.nextLetter")])}
         accessibilityLanguage={GERMAN_LANGUAGE_TAG}
@@ -53,7 +53,7 @@ export function LetterTile({
           {letter}
         </AppText>
       </RaisedPressable>
-    </Shake>
+    </ShakeAnimation>
   );
 }
 

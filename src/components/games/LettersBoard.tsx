@@ -8,7 +8,7 @@ import type { AnswerProps } from "@/src/components/round/useChoice";
 import { AppText, Caption } from "@/src/components/ui/AppText";
 import { SpeakerButton } from "@/src/components/ui/SpeakerButton";
 import {
-  countRemainingTries,
+  countRemainingAttempts,
   createLettersState,
   getCursorIndex,
   isWordSpelled,
@@ -32,15 +32,15 @@ type Props = AnswerProps & { round: LettersRound };
 export function LettersBoard({ round: { word, puzzle }, canAnswer, onAnswer }: Props): ReactNode {
   const { t } = useTranslation();
   const [state, dispatchTileIndex] = useReducer(selectTile, puzzle, createLettersState);
-  const remainingTryCount = countRemainingTries(state);
-  const isMissed = remainingTryCount === 0;
+  const remainingAttemptCount = countRemainingAttempts(state);
+  const isMissed = remainingAttemptCount === 0;
   const isSpelled = isWordSpelled(state);
   const nextLetter = state.characters[getCursorIndex(state)];
   const hasLargeTiles = !useLayout().isCompact && state.tiles.length <= MAX_LARGE_TILE_COUNT;
   const color = articlePalettes[word.article].main;
   const hint = isMissed
     ? t("games.followHint")
-    : t("games.triesLeft", { count: remainingTryCount });
+    : t("games.attemptsLeft", { count: remainingAttemptCount });
   useAnnouncement(state.wrongTileIndexes.length > 0 ? hint : undefined);
 
   const handleSpelled = useEffectEvent(() => onAnswer(!isMissed));

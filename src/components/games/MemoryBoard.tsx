@@ -27,7 +27,7 @@ export function MemoryBoard({ state, onFlip }: Props): ReactNode {
   const getPictureLabel = usePictureLabel();
   const hasLongWord = cards.some(({ word }) => word.lemma.length > MAX_THREE_COLUMN_LEMMA_LENGTH);
   const hasWideCards = hasLongWord || hasLargeText || cards.length <= MAX_TWO_COLUMN_CARD_COUNT;
-  const uprightColumnCount = hasWideCards ? 2 : 3;
+  const portraitColumnCount = hasWideCards ? 2 : 3;
 
   function describeCard({ word, face }: MemoryCard): string {
     return face === "picture" ? getPictureLabel(word) : formatWord(word);
@@ -49,7 +49,7 @@ export function MemoryBoard({ state, onFlip }: Props): ReactNode {
 
   return (
     <Grid
-      columnCount={isWide ? Math.min(4, cards.length) : uprightColumnCount}
+      columnCount={isWide ? Math.min(4, cards.length) : portraitColumnCount}
       gap={10}
       style={styles.board}
     >

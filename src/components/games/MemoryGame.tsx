@@ -46,8 +46,8 @@ export function MemoryGame({ targetWords, onFinish }: Props): ReactNode {
   const errorPanel = (
     <MediaErrorPanel
       message={t("games.picturesFailed")}
-      alternativeLabel={t("games.skip")}
-      onAlternative={() => onFinish([])}
+      secondaryActionLabel={t("games.skip")}
+      onSecondaryAction={() => onFinish([])}
       onRetry={pictures.retryPrefetch}
     />
   );

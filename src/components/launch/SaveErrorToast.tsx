@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Entrance } from "@/src/components/ui/Entrance";
+import { EntranceAnimation } from "@/src/components/ui/EntranceAnimation";
 import { Notice } from "@/src/components/ui/Notice";
 import { screenStyles } from "@/src/components/ui/Screen";
 import { useObservable } from "@/src/hooks/useObservable";
@@ -23,9 +23,9 @@ export function SaveErrorToast(): ReactNode {
   if (!isVisible) return null;
   return (
     <View style={[styles.overlay, { top: insets.top + spacing.small }]}>
-      <Entrance from={{ y: -40 }} style={screenStyles.column}>
+      <EntranceAnimation from={{ y: -40 }} style={screenStyles.column}>
         <Notice message={t("errors.saveFailed")} />
-      </Entrance>
+      </EntranceAnimation>
     </View>
   );
 }

@@ -28,18 +28,18 @@ export function FullScreenOverlay({
   onExit,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const [areControlsRequested, setAreControlsRequested] = useState(false);
+  const [isControlBarRequested, setIsControlBarRequested] = useState(false);
   const isPlaying = useObservable(playback.state, ({ status }) => status === "playing");
-  const areControlsVisible = areControlsRequested || !isPlaying;
+  const isControlBarVisible = isControlBarRequested || !isPlaying;
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <StatusBar hidden />
       <Pressable
         role="button"
-        aria-label={t(areControlsRequested ? "player.hideControls" : "player.showControls")}
+        aria-label={t(isControlBarRequested ? "player.hideControls" : "player.showControls")}
         style={StyleSheet.absoluteFill}
-        onPress={() => setAreControlsRequested(!areControlsRequested)}
+        onPress={() => setIsControlBarRequested(!isControlBarRequested)}
       />
       <IconButton
         icon="exitFullScreen"
@@ -49,9 +49,9 @@ export function FullScreenOverlay({
         style={styles.exit}
         onPress={onExit}
       />
-      {areControlsVisible && <View style={styles.subtitlesSwitch}>{subtitlesSwitch}</View>}
+      {isControlBarVisible && <View style={styles.subtitlesSwitch}>{subtitlesSwitch}</View>}
       <View style={styles.subtitles}>{subtitles}</View>
-      {areControlsVisible && (
+      {isControlBarVisible && (
         <View style={styles.controls}>
           <TransportControls playback={playback} playButtonSize={MIN_TOUCH_SIZE} />
           <View style={screenStyles.fill}>

@@ -8,7 +8,7 @@ import { Artwork } from "@/src/components/ui/Artwork";
 import { Mascot } from "@/src/components/ui/Mascot";
 import { LightStatusBar, Screen, screenStyles } from "@/src/components/ui/Screen";
 import { useVolumePalette } from "@/src/hooks/usePalette";
-import { createAudioAdapter, holdPlaybackRate } from "@/src/services/playback/audioAdapter";
+import { createAudioAdapter, enforcePlaybackRate } from "@/src/services/playback/audioAdapter";
 import { AUDIO_PLAYER_OPTIONS, configureAudioSession } from "@/src/services/playback/audioSession";
 import { colors } from "@/src/theme/colors";
 
@@ -33,7 +33,7 @@ export function ListeningPlayer({ page, track, onFailure }: PlayerProps): ReactN
     playedEvent: "audio_played",
     onFailure,
   });
-  useEffect(() => holdPlaybackRate(player, isSlow ? SLOW_RATE : 1), [player, isSlow]);
+  useEffect(() => enforcePlaybackRate(player, isSlow ? SLOW_RATE : 1), [player, isSlow]);
 
   return (
     <Screen palette={palette} backgroundColor={palette.main}>

@@ -12,7 +12,7 @@ export function useFullScreen(): [boolean, (isFullScreen: boolean) => void] {
 
   useEffect(() => {
     if (!isFullScreen) return undefined;
-    // The layout also works upright, so a refused lock needs no handling.
+    // The layout also works in portrait, so a refused lock needs no handling.
     screenOrientation.lockLandscape().catch(noop);
     return () => {
       screenOrientation.lockPortrait().catch(noop);

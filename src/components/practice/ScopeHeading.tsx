@@ -14,13 +14,13 @@ import { useScopeDescription } from "./useScopeDescription";
 type Props = { scope: Scope; detail?: string };
 
 export function ScopeHeading({ scope, detail }: Props): ReactNode {
-  const { title, isTitleGerman, volumeCode, position, picture, palette } =
+  const { title, isTitleGerman, volumeCode, moduleLabel, picture, palette } =
     useScopeDescription(scope);
   return (
     <View style={styles.heading}>
       <View style={screenStyles.fill}>
         <AppText variant="label" color={palette.dark}>
-          {joinDetails([volumeCode, position, detail])}
+          {joinDetails([volumeCode, moduleLabel, detail])}
         </AppText>
         <FittedText role="heading" variant="heading" isGerman={isTitleGerman}>
           {title}

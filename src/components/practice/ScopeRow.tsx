@@ -17,13 +17,13 @@ type Props = { scope: Scope; detail?: string; color?: string; onPress(): void };
 /** A module or a review, with the stars of its best game. */
 export function ScopeRow({ scope, detail, ...rowProps }: Props): ReactNode {
   const { t } = useTranslation();
-  const { title, isTitleGerman, position, picture } = useScopeDescription(scope);
+  const { title, isTitleGerman, moduleLabel, picture } = useScopeDescription(scope);
   const starCount = countStars(findBestGameScore(getScopeResults(useProgress(), scope)));
   return (
     <PressableRow
       title={title}
       isTitleGerman={isTitleGerman}
-      subtitle={joinDetails([position, detail])}
+      subtitle={joinDetails([moduleLabel, detail])}
       detailLabel={t("common.starsCount", { count: starCount })}
       leading={<Thumbnail source={picture} />}
       trailing={<Stars starCount={starCount} />}

@@ -14,8 +14,8 @@ type ScopeDescription = {
   title: string;
   isTitleGerman?: boolean;
   volumeCode?: string;
-  /** The scope's position in its volume, such as "Module 2". */
-  position?: string;
+  /** Set for a module, such as "Module 2". */
+  moduleLabel?: string;
   picture: ThumbnailSource;
   palette: Palette;
 };
@@ -25,32 +25,39 @@ export function useScopeDescription(scope: Scope): ScopeDescription {
   const catalog = useCatalog();
   const section = findBookSection(catalog, scope);
   const palette = useVolumePalette(section?.volumeId);
-  const common = { palette, volumeCode: findRecord(catalog.volumesById, section?.volumeId)?.code };
+  const sharedFields = {
+    palette,
+    volumeCode: findRecord(catalog.volumesById, section?.volumeId)?.code,
+  };
 
   if (isPersonalScope(scope)) {
     const picture = { artwork: PERSONAL_SCOPE_ARTWORK[scope.type] };
-    return { ...common, title: t(`practice.${scope.type}`), picture };
+    return { ...sharedFields, title: t(`practice.${scope.type}`), picture };
   }
   switch (section?.type) {
     case "module":
       return {
-        ...common,
+        ...sharedFields,
         title: section.title,
         isTitleGerman: true,
-        position: t("common.module", { number: section.number }),
+        moduleLabel: t("common.module", { number: section.number }),
         picture: { url: section.imageUrl },
       };
     case "review": {
       const range = { first: section.firstModuleNumber, last: section.lastModuleNumber };
-      return { ...common, title: t("practice.review", range), picture: { artwork: "trophy" } };
+      return {
+        ...sharedFields,
+        title: t("practice.review", range),
+        picture: { artwork: "trophy" },
+      };
     }
     case "page":
       return {
-        ...common,
+        ...sharedFields,
         title: t("common.page", { number: section.number }),
         picture: { artwork: "words" },
       };
     default:
-      return { ...common, title: t("practice.removedScope"), picture: { artwork: "books" } };
+      return { ...sharedFields, title: t("practice.removedScope"), picture: { artwork: "books" } };
   }
 }

@@ -55,8 +55,8 @@ export function QuizRound({
       return (
         <MediaErrorPanel
           message={t("games.soundFailed")}
-          alternativeLabel={t("quiz.restartInNormalMode")}
-          onAlternative={onRestartInNormalMode}
+          secondaryActionLabel={t("quiz.restartInNormalMode")}
+          onSecondaryAction={onRestartInNormalMode}
           onRetry={prompt.playClip}
         />
       );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Caption } from "@/src/components/ui/AppText";
 import {
-  findDropPosition,
+  findDropIndex,
   getCenter,
   insertTile,
   type Point,
@@ -66,12 +66,12 @@ export function SentenceBuilder({
     const unusedAreaTop = unusedAreaRef.current?.getBoundingClientRect().y ?? Infinity;
     if (dropPoint.y >= unusedAreaTop) return onChange(otherIndexes);
     onChange(
-      insertTile(otherIndexes, tileIndex, findDropPosition(measureSlots(otherIndexes), dropPoint)),
+      insertTile(otherIndexes, tileIndex, findDropIndex(measureSlots(otherIndexes), dropPoint)),
     );
   }
 
   function renderTile(tileIndex: number): ReactNode {
-    const position = sentenceTileIndexes.indexOf(tileIndex);
+    const sentenceIndex = sentenceTileIndexes.indexOf(tileIndex);
     return (
       <View
         key={tileIndex}
@@ -81,7 +81,11 @@ export function SentenceBuilder({
       >
         <SentenceTile
           token={tokens[tileIndex]}
-          hint={position < 0 ? t("quiz.addTile") : t("quiz.removeTile", { number: position + 1 })}
+          hint={
+            sentenceIndex < 0
+              ? t("quiz.addTile")
+              : t("quiz.removeTile", { number: sentenceIndex + 1 })
+          }
           isEnabled={isEnabled}
           onPress={() => handlePress(tileIndex)}
           onDragStart={() => setDraggedTileIndex(tileIndex)}

@@ -70,11 +70,11 @@ export function SentenceTile({
 }: Props): ReactNode {
   const translation = useSharedValue(NO_TRANSLATION);
   // The release of a drag can also arrive as a press.
-  const wasDragged = useSharedValue(false);
+  const hasDragged = useSharedValue(false);
   const dragStyle = useAnimatedStyle(() => {
     const { x, y } = translation.get();
-    const isLifted = x !== 0 || y !== 0;
-    return { transform: [{ translateX: x }, { translateY: y }, { scale: isLifted ? 1.1 : 1 }] };
+    const isDragging = x !== 0 || y !== 0;
+    return { transform: [{ translateX: x }, { translateY: y }, { scale: isDragging ? 1.1 : 1 }] };
   });
 
   function handleDragEnd(): void {
@@ -83,14 +83,14 @@ export function SentenceTile({
   }
 
   function handlePress(): void {
-    if (!wasDragged.get()) onPress();
+    if (!hasDragged.get()) onPress();
   }
 
   const dragGesture = Gesture.Pan()
     .enabled(faceProps.isEnabled)
     .minDistance(DRAG_START_DISTANCE)
     .onStart(() => {
-      wasDragged.set(true);
+      hasDragged.set(true);
       scheduleOnRN(onDragStart);
     })
     .onUpdate(({ translationX, translationY }) =>
@@ -104,7 +104,7 @@ export function SentenceTile({
   return (
     <GestureDetector gesture={dragGesture}>
       <Animated.View style={dragStyle}>
-        <TileFace {...faceProps} onPressIn={() => wasDragged.set(false)} onPress={handlePress} />
+        <TileFace {...faceProps} onPressIn={() => hasDragged.set(false)} onPress={handlePress} />
       </Animated.View>
     </GestureDetector>
   );

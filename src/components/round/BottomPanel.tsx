@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Entrance } from "@/src/components/ui/Entrance";
+import { EntranceAnimation } from "@/src/components/ui/EntranceAnimation";
 import { screenStyles } from "@/src/components/ui/Screen";
 import { useLayout } from "@/src/hooks/useLayout";
 import { maxWidths, radii, spacing } from "@/src/theme/metrics";
@@ -16,7 +16,7 @@ export function BottomPanel({ backgroundColor, actions, children }: Props): Reac
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
   return (
-    <Entrance
+    <EntranceAnimation
       from={{ y: 160, opacity: 1 }}
       style={[styles.panel, { backgroundColor, paddingBottom: insets.bottom }]}
     >
@@ -24,7 +24,7 @@ export function BottomPanel({ backgroundColor, actions, children }: Props): Reac
         <View style={[styles.message, isWide && styles.wideMessage]}>{children}</View>
         <View style={isWide && screenStyles.fill}>{actions}</View>
       </InputGuard>
-    </Entrance>
+    </EntranceAnimation>
   );
 }
 

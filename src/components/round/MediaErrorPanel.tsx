@@ -12,12 +12,17 @@ import { colors } from "@/src/theme/colors";
 
 import { BottomPanel } from "./BottomPanel";
 
-type Props = { message: string; alternativeLabel: string; onAlternative(): void; onRetry(): void };
+type Props = {
+  message: string;
+  secondaryActionLabel: string;
+  onSecondaryAction(): void;
+  onRetry(): void;
+};
 
 export function MediaErrorPanel({
   message,
-  alternativeLabel,
-  onAlternative,
+  secondaryActionLabel,
+  onSecondaryAction,
   onRetry,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +32,11 @@ export function MediaErrorPanel({
       backgroundColor={colors.text}
       actions={
         <Grid columnCount={2}>
-          <SecondaryButton label={alternativeLabel} style={styles.button} onPress={onAlternative} />
+          <SecondaryButton
+            label={secondaryActionLabel}
+            style={styles.button}
+            onPress={onSecondaryAction}
+          />
           <Button label={t("common.retry")} style={styles.button} onPress={onRetry} />
         </Grid>
       }

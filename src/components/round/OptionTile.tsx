@@ -16,7 +16,7 @@ import { radii, spacing } from "@/src/theme/metrics";
 import type { TextVariant } from "@/src/theme/typography";
 
 import { OutcomeBadge } from "./OutcomeBadge";
-import { Shake } from "./Shake";
+import { ShakeAnimation } from "./ShakeAnimation";
 
 const COLORS_BY_STATE: Record<OptionState, RaisedColors> = {
   open: NEUTRAL_COLORS,
@@ -35,7 +35,7 @@ type Props = RaisedPressableProps & { state: OptionState };
 /** One answer of a multiple-choice round. */
 export function OptionTile({ state, style, ...pressableProps }: Props): ReactNode {
   return (
-    <Shake
+    <ShakeAnimation
       shakeCount={state === "wrong" ? 1 : 0}
       style={[styles.tile, state === "unselected" && styles.unselected]}
     >
@@ -47,7 +47,7 @@ export function OptionTile({ state, style, ...pressableProps }: Props): ReactNod
       {(state === "correct" || state === "wrong") && (
         <OutcomeBadge outcome={state} size={30} style={styles.badge} />
       )}
-    </Shake>
+    </ShakeAnimation>
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SectionLabel } from "@/src/components/ui/AppText";
-import { Entrance } from "@/src/components/ui/Entrance";
+import { EntranceAnimation } from "@/src/components/ui/EntranceAnimation";
 import { screenStyles, ScrollContent } from "@/src/components/ui/Screen";
 import { useInitialFocus } from "@/src/hooks/useInitialFocus";
 import { useLayout } from "@/src/hooks/useLayout";
@@ -29,7 +29,7 @@ export function RoundLayout({ instruction, tip, footer, children }: Props): Reac
   const footerHeight = footer && !isCompact ? FOOTER_HEIGHT : 0;
   return (
     <InputGuard style={screenStyles.fill}>
-      <Entrance from={{ x: 32 }} style={screenStyles.fill}>
+      <EntranceAnimation from={{ x: 32 }} style={screenStyles.fill}>
         <ScrollContent maxWidth={isWide ? maxWidths.wide : maxWidths.content}>
           <SectionLabel ref={instructionRef} isCentered>
             {instruction}
@@ -37,7 +37,7 @@ export function RoundLayout({ instruction, tip, footer, children }: Props): Reac
           {children}
           {tip && !footer && !isCompact && <View style={styles.tip}>{tip}</View>}
         </ScrollContent>
-      </Entrance>
+      </EntranceAnimation>
       <View style={[styles.footer, { minHeight: footerHeight + insets.bottom }]}>{footer}</View>
     </InputGuard>
   );

@@ -7,19 +7,19 @@ import { Artwork } from "@/src/components/ui/Artwork";
 import { colors } from "@/src/theme/colors";
 import { radii, spacing } from "@/src/theme/metrics";
 
-const MIN_PRAISED_STREAK = 3;
+const MIN_STREAK_LENGTH = 3;
 
 type Props = { text: string; streakLength: number };
 
 /** The mascot says how to answer, or praises several correct answers in a row. */
 export function RoundTip({ text, streakLength }: Props): ReactNode {
   const { t } = useTranslation();
-  const isPraising = streakLength >= MIN_PRAISED_STREAK;
+  const hasStreak = streakLength >= MIN_STREAK_LENGTH;
   return (
     <View style={styles.tip}>
-      <Artwork name={isPraising ? "celebratingMascot" : "readingMascot"} size={80} />
-      <View style={[styles.bubble, isPraising && styles.praiseBubble]}>
-        {isPraising ? (
+      <Artwork name={hasStreak ? "celebratingMascot" : "readingMascot"} size={80} />
+      <View style={[styles.bubble, hasStreak && styles.streakBubble]}>
+        {hasStreak ? (
           <AppText variant="bodyBold">{t("games.streak", { length: streakLength })}</AppText>
         ) : (
           <Caption color={colors.text}>{text}</Caption>
@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: spacing.tiny,
     backgroundColor: colors.progressTrack,
   },
-  praiseBubble: { backgroundColor: colors.success },
+  streakBubble: { backgroundColor: colors.success },
 });

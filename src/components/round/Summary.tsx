@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText, Caption } from "@/src/components/ui/AppText";
-import { Entrance } from "@/src/components/ui/Entrance";
+import { EntranceAnimation } from "@/src/components/ui/EntranceAnimation";
 import { Mascot } from "@/src/components/ui/Mascot";
 import { Screen, ScreenFooter, ScrollContent } from "@/src/components/ui/Screen";
 import { Star } from "@/src/components/ui/Stars";
@@ -44,22 +44,22 @@ export function Summary({ result, actions, children }: Props): ReactNode {
       <ScrollContent maxWidth={isWide ? maxWidths.wide : maxWidths.content}>
         <View style={[styles.body, isWide && styles.wideBody]}>
           <View style={[styles.score, isWide && styles.column]}>
-            <Entrance from={{ scale: 0.6 }}>
+            <EntranceAnimation from={{ scale: 0.6 }}>
               <Mascot
                 name={starCount > 0 ? "celebratingMascot" : "readingMascot"}
                 size={hasMistakes && !isWide ? 160 : 240}
                 backgroundColor={colors.successLight}
               />
-            </Entrance>
+            </EntranceAnimation>
             <View style={styles.stars}>
               {times(MAX_STAR_COUNT, (index) => (
-                <Entrance
+                <EntranceAnimation
                   key={index}
                   from={{ scale: 2 }}
                   delayMs={(index + 1) * durationsMs.medium}
                 >
                   <Star isEarned={index < starCount} size={40} />
-                </Entrance>
+                </EntranceAnimation>
               ))}
             </View>
             <AppText role="heading" variant="title" isCentered isGerman>

@@ -12,7 +12,7 @@ import { Screen, ScrollContent } from "@/src/components/ui/Screen";
 import { ScreenHeader } from "@/src/components/ui/ScreenHeader";
 
 const PRIVACY_TOPICS = ["accounts", "camera", "progress", "statistics"] as const;
-const CREDIT_TOPICS = ["texts", "voice", "pictures", "type"] as const;
+const CREDIT_TOPICS = ["texts", "voice", "pictures", "font"] as const;
 
 type Topic = (typeof PRIVACY_TOPICS | typeof CREDIT_TOPICS)[number];
 

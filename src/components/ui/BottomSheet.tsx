@@ -11,7 +11,7 @@ import { colors } from "@/src/theme/colors";
 import { maxWidths, radii, spacing } from "@/src/theme/metrics";
 
 import { AppText } from "./AppText";
-import { Entrance } from "./Entrance";
+import { EntranceAnimation } from "./EntranceAnimation";
 import { IconButton } from "./IconButton";
 import { LightStatusBar, screenStyles } from "./Screen";
 
@@ -43,7 +43,7 @@ export function BottomSheet({ title, children }: Props): ReactNode {
     <View style={[styles.backdrop, { paddingTop: insets.top }]} onAccessibilityEscape={closeSheet}>
       <LightStatusBar />
       <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={closeSheet} />
-      <Entrance from={{ y: 400, opacity: 1 }} style={styles.container}>
+      <EntranceAnimation from={{ y: 400, opacity: 1 }} style={styles.container}>
         <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, dragStyle]}>
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
@@ -65,7 +65,7 @@ export function BottomSheet({ title, children }: Props): ReactNode {
             {children}
           </ScrollView>
         </Animated.View>
-      </Entrance>
+      </EntranceAnimation>
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { maxWidths, radii, spacing } from "@/src/theme/metrics";
 import { AppText } from "./AppText";
 import { Button, SecondaryButton } from "./Button";
 import { Card } from "./Card";
-import { Entrance } from "./Entrance";
+import { EntranceAnimation } from "./EntranceAnimation";
 import { FittedText } from "./FittedText";
 import { Mascot } from "./Mascot";
 import { Screen } from "./Screen";
@@ -47,7 +47,7 @@ export function ConfirmDialog({ title, body, onConfirm, onClose, ...props }: Pro
       <SafeAreaProvider>
         <Screen palette={palette} backgroundColor={colors.scrim}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.backdrop}>
-            <Entrance from={{ scale: 0.9 }} style={styles.container}>
+            <EntranceAnimation from={{ scale: 0.9 }} style={styles.container}>
               <Card style={styles.dialog}>
                 <Mascot name="puzzledMascot" size={112} />
                 <FittedText role="heading" variant="heading" isCentered>
@@ -59,7 +59,7 @@ export function ConfirmDialog({ title, body, onConfirm, onClose, ...props }: Pro
                 <Button label={props.cancelLabel ?? t("common.cancel")} onPress={onClose} />
                 <SecondaryButton label={props.confirmLabel} onPress={handleConfirm} />
               </Card>
-            </Entrance>
+            </EntranceAnimation>
           </ScrollView>
         </Screen>
       </SafeAreaProvider>

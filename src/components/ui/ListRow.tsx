@@ -48,14 +48,14 @@ export function Chevron({ color = colors.iconSecondary }: { color?: string }): R
   return <Icon name="next" size={16} color={color} />;
 }
 
-type LinkProps = ListRowProps &
+type PressableRowProps = ListRowProps &
   Pick<ControlProps, "onPress" | "disabled" | "role" | "aria-expanded" | "aria-checked"> & {
     /** What `trailing` or `children` show, for screen readers. */
     detailLabel?: string;
   };
 
 /** A row that is one control. Its trailing element defaults to a chevron. */
-export function PressableRow({ detailLabel, ...props }: LinkProps): ReactNode {
+export function PressableRow({ detailLabel, ...props }: PressableRowProps): ReactNode {
   return (
     <FlatPressable
       label={joinLabels([props.title, props.subtitle, detailLabel])}

@@ -8,7 +8,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { MissingContentScreen } from "@/src/components/navigation/MissingContentScreen";
 import type { RootScreenProps } from "@/src/components/navigation/routes";
 import { SecondaryButton } from "@/src/components/ui/Button";
-import { Entrance } from "@/src/components/ui/Entrance";
+import { EntranceAnimation } from "@/src/components/ui/EntranceAnimation";
 import { Grid } from "@/src/components/ui/Grid";
 import { Screen, ScreenFooter, ScrollContent } from "@/src/components/ui/Screen";
 import { ScreenHeader } from "@/src/components/ui/ScreenHeader";
@@ -36,7 +36,7 @@ export function WordCardScreen({ route }: RootScreenProps<"WordCard">): ReactNod
   const swipeOffset = useSharedValue(0);
   const swipeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: swipeOffset.get() }] }));
 
-  function moveBy(step: number): void {
+  function showAdjacentWord(step: number): void {
     const targetWord = words[wordIndex + step];
     if (targetWord) setPosition({ wordId: targetWord.id, lastStep: step });
   }
@@ -48,7 +48,7 @@ export function WordCardScreen({ route }: RootScreenProps<"WordCard">): ReactNod
     .onEnd(({ translationX }, isReleased) => {
       swipeOffset.set(withTiming(0, { duration: durationsMs.short }));
       const isSwipe = isReleased && Math.abs(translationX) > SWIPE_DISTANCE;
-      if (isSwipe) scheduleOnRN(moveBy, -Math.sign(translationX));
+      if (isSwipe) scheduleOnRN(showAdjacentWord, -Math.sign(translationX));
     });
 
   if (!word) return <MissingContentScreen />;
@@ -61,9 +61,13 @@ export function WordCardScreen({ route }: RootScreenProps<"WordCard">): ReactNod
       <ScrollContent>
         <GestureDetector gesture={swipeGesture} touchAction="pan-y">
           <Animated.View style={[styles.cards, swipeStyle]}>
-            <Entrance key={word.id} from={{ x: lastStep * SWIPE_DISTANCE }} style={styles.cards}>
+            <EntranceAnimation
+              key={word.id}
+              from={{ x: lastStep * SWIPE_DISTANCE }}
+              style={styles.cards}
+            >
               <WordCard word={word} />
-            </Entrance>
+            </EntranceAnimation>
           </Animated.View>
         </GestureDetector>
       </ScrollContent>
@@ -73,13 +77,13 @@ export function WordCardScreen({ route }: RootScreenProps<"WordCard">): ReactNod
             icon="previous"
             label={t("words.previous")}
             disabled={wordIndex === 0}
-            onPress={() => moveBy(-1)}
+            onPress={() => showAdjacentWord(-1)}
           />
           <SecondaryButton
             trailingIcon="next"
             label={t("words.next")}
             disabled={wordIndex === words.length - 1}
-            onPress={() => moveBy(1)}
+            onPress={() => showAdjacentWord(1)}
           />
         </Grid>
       </ScreenFooter>

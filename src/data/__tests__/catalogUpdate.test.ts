@@ -143,9 +143,9 @@ test.each([
   },
 );
 
-test("fetches a damaged volume again although the version is unchanged", async () => {
+test("fetches a corrupt volume again although the version is unchanged", async () => {
   const { checkForUpdate } = await cacheCatalog();
-  device.storage.set("volume:a1-2", "{damaged");
+  device.storage.set("volume:a1-2", "{corrupt");
   expect(listFirstLemmas(await loadCachedCatalog())).toEqual(["Rucksack", "Zug", "Erde"]);
 
   const catalog = await checkForUpdate();

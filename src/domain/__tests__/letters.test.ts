@@ -1,6 +1,6 @@
 import { createSeededRandom } from "@/dev/testing/practiceRecords";
 import {
-  countRemainingTries,
+  countRemainingAttempts,
   createLetterPuzzle,
   createLettersState,
   getCursorIndex,
@@ -46,11 +46,11 @@ test.each([
   [3, 0],
   [4, 0],
 ])("after %i wrong taps the remaining try count is %i", (tapCount, expectedCount) => {
-  expect(countRemainingTries(selectTiles("Ei", "Eix", Array(tapCount).fill(2)))).toBe(
+  expect(countRemainingAttempts(selectTiles("Ei", "Eix", Array(tapCount).fill(2)))).toBe(
     expectedCount,
   );
 });
 
 test("a tap after the last letter costs no try", () => {
-  expect(countRemainingTries(selectTiles("Ei", "Eix", [0, 1, 2]))).toBe(3);
+  expect(countRemainingAttempts(selectTiles("Ei", "Eix", [0, 1, 2]))).toBe(3);
 });

@@ -1,4 +1,4 @@
-import { findDropPosition, insertTile, isSentenceCorrect } from "@/src/domain/sentence";
+import { findDropIndex, insertTile, isSentenceCorrect } from "@/src/domain/sentence";
 
 test.each([
   [["Ich", "übe."], " Ich  übe. ", true],
@@ -15,11 +15,11 @@ test.each([
   ["inserts a new tile", 3, 1, [0, 3, 1, 2]],
   ["moves a tile towards the end", 0, 1, [1, 0, 2]],
   ["moves a tile to the start", 2, 0, [2, 0, 1]],
-])("insertTile %s", (_, tileIndex, position, expectedIndexes) => {
-  expect(insertTile([0, 1, 2], tileIndex, position)).toEqual(expectedIndexes);
+])("insertTile %s", (_, tileIndex, insertionIndex, expectedIndexes) => {
+  expect(insertTile([0, 1, 2], tileIndex, insertionIndex)).toEqual(expectedIndexes);
 });
 
-describe("findDropPosition", () => {
+describe("findDropIndex", () => {
   const TWO_ROWS_OF_TWO_TILES = [100, 160].flatMap((y) =>
     [0, 110].map((x) => ({ x, y, width: 100, height: 50 })),
   );
@@ -32,11 +32,11 @@ describe("findDropPosition", () => {
     ["in the row gap, nearer to the first row", 20, 152, 0],
     ["in the row gap, nearer to the second row", 250, 158, 4],
     ["below the last row", 20, 220, 4],
-  ])("locates a drop %s", (_, x, y, expectedPosition) => {
-    expect(findDropPosition(TWO_ROWS_OF_TWO_TILES, { x, y })).toBe(expectedPosition);
+  ])("locates a drop %s", (_, x, y, expectedIndex) => {
+    expect(findDropIndex(TWO_ROWS_OF_TWO_TILES, { x, y })).toBe(expectedIndex);
   });
 
   test("returns 0 for an empty sentence", () => {
-    expect(findDropPosition([], { x: 50, y: 50 })).toBe(0);
+    expect(findDropIndex([], { x: 50, y: 50 })).toBe(0);
   });
 });

@@ -90,11 +90,11 @@ export function createDownloadQueue(options: Options): DownloadQueue {
     notifyListeners();
   }
 
-  async function applyRequests({ value, isIntact }: ReadResult<DownloadRequest[]>): Promise<void> {
+  async function applyRequests({ value, isValid }: ReadResult<DownloadRequest[]>): Promise<void> {
     requests = value;
     jobRunner.abortJobsExcept(requests);
-    // A damaged request list or a missing volume would make required files look unused.
-    const canDelete = isIntact && (config?.catalog.isComplete || requests.length === 0);
+    // A corrupt request list or a missing volume would make required files look unused.
+    const canDelete = isValid && (config?.catalog.isComplete || requests.length === 0);
     try {
       if (canDelete) await mediaLibrary.deleteFilesExcept(requests.flatMap(listUrls));
     } finally {
@@ -116,15 +116,15 @@ export function createDownloadQueue(options: Options): DownloadQueue {
         unionBy(storedRequests, [request], getRequestKey),
       );
       jobRunner.clearFailure(request);
-      await applyRequests({ value, isIntact: true });
+      await applyRequests({ value, isValid: true });
     });
   }
 
-  function keepRequests(shouldKeep: (request: DownloadRequest) => boolean): Promise<void> {
+  function filterRequests(isRetained: (request: DownloadRequest) => boolean): Promise<void> {
     return changeQueue.add(async () => {
       // On a full disk, the write succeeds only after the files are deleted.
-      await applyRequests({ value: requests.filter(shouldKeep), isIntact: true });
-      await downloadRequestList.updateRecords((stored) => stored.filter(shouldKeep));
+      await applyRequests({ value: requests.filter(isRetained), isValid: true });
+      await downloadRequestList.updateRecords((stored) => stored.filter(isRetained));
     });
   }
 
@@ -167,8 +167,8 @@ export function createDownloadQueue(options: Options): DownloadQueue {
     start: startQueue,
     addRequest,
     removeRequest: (request) =>
-      keepRequests((other) => getRequestKey(other) !== getRequestKey(request)),
-    removeAllRequests: () => keepRequests(() => false),
+      filterRequests((other) => getRequestKey(other) !== getRequestKey(request)),
+    removeAllRequests: () => filterRequests(() => false),
     getStatus,
     subscribe: revision.subscribe,
   };

@@ -25,7 +25,7 @@ export function createAudioAdapter(player: AudioPlayer): PlayerAdapter {
 }
 
 /** Keeps `player` at `rate` until the returned function is called. */
-export function holdPlaybackRate(player: AudioPlayer, rate: number): () => void {
+export function enforcePlaybackRate(player: AudioPlayer, rate: number): () => void {
   player.setPlaybackRate(rate, "high");
   // iOS resumes at normal speed after an interruption.
   const subscription = player.addListener("playbackStatusUpdate", (status) => {

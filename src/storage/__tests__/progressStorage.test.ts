@@ -77,7 +77,7 @@ describe.each([
     expect(await readResultIds()).toEqual(["new"]);
   });
 
-  test("that cannot be saved rejects and leaves earlier results intact", async () => {
+  test("that cannot be saved rejects and leaves earlier results valid", async () => {
     device.failingWritePattern = /./;
 
     await expect(saveResult(buildResult())).rejects.toThrow("No space left");

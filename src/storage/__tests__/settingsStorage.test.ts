@@ -26,7 +26,7 @@ test("an invalid field does not reset the others", async () => {
 });
 
 test("unparsable settings do not switch statistics on", async () => {
-  device.storage.set("settings", "{damaged");
+  device.storage.set("settings", "{corrupt");
 
   expect(await loadSettings()).toMatchObject({ analyticsOn: false });
 });

@@ -172,7 +172,7 @@ describe("low disk space", () => {
     const killed = await startDownloads();
     await killed.completeDownload(OTHER_SMALL_VOLUME);
     await killed.stallSmallVolume();
-    device.storage.set("downloadRequests", "{damaged");
+    device.storage.set("downloadRequests", "{corrupt");
     device.failingWritePattern = /./;
     const restarted = await killed.killAndRestart();
     await waitFor(() => expect(restarted.mediaLibrary.getUsedBytes()).toBe(12_000));

@@ -168,11 +168,11 @@ describe("a restart", () => {
   });
 
   test.each(["downloadRequests", "volume:a1-2"])(
-    "deletes no file if %s is damaged",
+    "deletes no file if %s is corrupt",
     async (key) => {
       const killed = await startDownloads();
       await killed.completeDownload(SMALL_VOLUME);
-      device.storage.set(key, "{damaged");
+      device.storage.set(key, "{corrupt");
 
       const restarted = await killed.killAndRestart();
       await new Promise(setImmediate);

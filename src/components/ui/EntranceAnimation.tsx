@@ -22,7 +22,7 @@ type Props = {
 };
 
 /** Animates `children` to their layout position on mount, unless the user has reduced motion. */
-export function Entrance({ from, delayMs = 0, style, children }: Props): ReactNode {
+export function EntranceAnimation({ from, delayMs = 0, style, children }: Props): ReactNode {
   const { x = 0, y = 0, scale = 1, opacity = 0 } = from;
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withDelay(delayMs, withTiming(1, TIMING))), [delayMs, progress]);

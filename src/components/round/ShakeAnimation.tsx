@@ -15,7 +15,7 @@ const STEP_TIMING = { duration: durationsMs.long / SHAKE_OFFSETS.length };
 type Props = { shakeCount: number; style?: StyleProp<ViewStyle>; children: ReactNode };
 
 /** Shakes `children` each time `shakeCount` increases. */
-export function Shake({ shakeCount, style, children }: Props): ReactNode {
+export function ShakeAnimation({ shakeCount, style, children }: Props): ReactNode {
   const offset = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
