@@ -146,3 +146,13 @@ export function createFixtureCourse() {
   addTracksAndQuiz(volumes[0]);
   return { version: 1, volumes };
 }
+
+/** Removes the word and every reference to it from `course`. */
+export function removeCourseWord(course, wordId) {
+  for (const { content } of course.volumes) {
+    content.words = content.words.filter(({ id }) => id !== wordId);
+    for (const record of [...content.modules, ...content.pages]) {
+      record.wordIds = record.wordIds.filter((id) => id !== wordId);
+    }
+  }
+}

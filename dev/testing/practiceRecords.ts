@@ -1,17 +1,9 @@
-import { createHash, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 
 import range from "lodash/range";
 
 import { device, readStoredJson } from "./fakeDevice";
 import { createMediaUrl } from "./fixtureCourse";
-
-export function createSeededRandom(seed = 1) {
-  let callCount = 0;
-  return () => {
-    callCount += 1;
-    return createHash("sha256").update(`${seed}:${callCount}`).digest().readUInt32BE() / 2 ** 32;
-  };
-}
 
 export function buildWord(id, fields = {}) {
   return {
@@ -70,14 +62,4 @@ export function buildFavourite(wordId) {
 export function listStoredGameResults() {
   const keys = [...device.storage.keys()].filter((key) => key.startsWith("gameResults:"));
   return keys.flatMap(readStoredJson);
-}
-
-/** Removes the word and every reference to it from `course`. */
-export function removeCourseWord(course, wordId) {
-  for (const { content } of course.volumes) {
-    content.words = content.words.filter(({ id }) => id !== wordId);
-    for (const record of [...content.modules, ...content.pages]) {
-      record.wordIds = record.wordIds.filter((id) => id !== wordId);
-    }
-  }
 }

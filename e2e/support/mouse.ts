@@ -1,6 +1,6 @@
 import type { Locator, Page } from "@playwright/test";
 
-import type { Point } from "@/src/domain/sentence";
+import type { Point } from "@/src/domain/tileLayout";
 
 const DRAG_STEP_COUNT = 12;
 

@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { storeJson } from "@/dev/testing/fakeDevice";
+import { removeCourseWord } from "@/dev/testing/fixtureCourse";
 import {
   answerRound,
   answerRounds,
@@ -8,11 +9,7 @@ import {
   pressWithinOneFrame,
   startGame,
 } from "@/dev/testing/practiceActions";
-import {
-  buildFavourite,
-  listStoredGameResults,
-  removeCourseWord,
-} from "@/dev/testing/practiceRecords";
+import { buildFavourite, listStoredGameResults } from "@/dev/testing/practiceRecords";
 import { launchApp } from "@/dev/testing/testApp";
 import {
   findControl,

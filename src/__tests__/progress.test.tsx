@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { startFakeClock } from "@/dev/testing/fakeClock";
 import { device, readStoredJson, storeJson } from "@/dev/testing/fakeDevice";
+import { removeCourseWord } from "@/dev/testing/fixtureCourse";
 import { answerRound, pressItem, startGame } from "@/dev/testing/practiceActions";
 import {
   buildFavourite,
@@ -9,7 +10,6 @@ import {
   buildQuizResult,
   GAME_RESULTS_KEY,
   listStoredGameResults,
-  removeCourseWord,
 } from "@/dev/testing/practiceRecords";
 import { launchApp } from "@/dev/testing/testApp";
 import { findControl, listControlLabels, openTab, pressControl } from "@/dev/testing/userActions";

@@ -34,16 +34,3 @@ export function reduceRoundProgress(state: RoundProgress, action: RoundAction): 
 export function getStreakLength({ outcomes }: RoundProgress): number {
   return takeRightWhile(outcomes, (outcome) => outcome === "correct").length;
 }
-
-export type OptionState = "open" | "correct" | "wrong" | "unselected";
-
-/** Returns how `option` is marked. `selection` is undefined until the round is answered. */
-export function getOptionState<Option>(
-  option: Option,
-  answer: Option,
-  selection: Option | undefined,
-): OptionState {
-  if (selection === undefined) return "open";
-  if (option === answer) return "correct";
-  return option === selection ? "wrong" : "unselected";
-}

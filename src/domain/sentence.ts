@@ -1,9 +1,4 @@
-import minBy from "lodash/minBy";
-
 import { type RandomSource, shuffleItems } from "./random";
-
-export type Point = { x: number; y: number };
-export type Rectangle = Point & { width: number; height: number };
 
 function normalizeSentence(sentence: string): string {
   return sentence.normalize("NFC").trim().replace(/\s+/g, " ");
@@ -38,22 +33,4 @@ export function insertTile(
     tileIndex,
     ...otherIndexes.slice(insertionIndex),
   ];
-}
-
-export function getCenter({ x, y, width, height }: Rectangle): Point {
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-/** Returns how many of `tileBounds`, which wrap over rows in reading order, precede `dropPoint`. */
-export function findDropIndex(tileBounds: Rectangle[], dropPoint: Point): number {
-  const nearestRow = minBy(tileBounds, (bounds) => Math.abs(getCenter(bounds).y - dropPoint.y));
-  const isBelowLastRow = tileBounds.every(({ y, height }) => y + height <= dropPoint.y);
-  if (!nearestRow || isBelowLastRow) return tileBounds.length;
-
-  const dropY = getCenter(nearestRow).y;
-  return tileBounds.filter((bounds) => {
-    const isInEarlierRow = bounds.y + bounds.height <= dropY;
-    const isInSameRow = !isInEarlierRow && bounds.y <= dropY;
-    return isInEarlierRow || (isInSameRow && getCenter(bounds).x < dropPoint.x);
-  }).length;
 }

@@ -3,18 +3,9 @@ import isEqual from "lodash/isEqual";
 import { useRef, useSyncExternalStore } from "react";
 
 import type { DownloadStatus } from "@/src/services/downloads/downloadQueue";
-import type { MediaLibrary } from "@/src/services/downloads/mediaLibrary";
 import type { DownloadRequest } from "@/src/storage/recordSchemas";
 
 import { useRuntime } from "./useRuntime";
-
-/** Re-renders only when a download or a deletion changes the result of `select`. */
-export function useMediaLibrary<Selection extends string | number | boolean>(
-  select: (mediaLibrary: MediaLibrary) => Selection,
-): Selection {
-  const { downloadQueue, mediaLibrary } = useRuntime();
-  return useSyncExternalStore(downloadQueue.subscribe, () => select(mediaLibrary));
-}
 
 export function useDownloadStatus(request: DownloadRequest): DownloadStatus {
   const { downloadQueue } = useRuntime();

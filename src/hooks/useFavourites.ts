@@ -3,7 +3,7 @@ import { useMutation, useQueryClient, useSuspenseQuery } from "@tanstack/react-q
 import { findRecords } from "@/src/data/catalog";
 import type { Word } from "@/src/data/contentSchemas";
 import { favouritesQuery } from "@/src/services/queries";
-import { toggleFavourite } from "@/src/storage/progressStorage";
+import { toggleFavourite } from "@/src/storage/favouriteStorage";
 import { createId } from "@/src/utils/createId";
 
 import { useCatalog } from "./useCatalog";

@@ -2,7 +2,8 @@ import { queryOptions } from "@tanstack/react-query";
 
 import { loadCachedCatalog } from "@/src/data/catalogUpdate";
 import { computeProgress } from "@/src/domain/progress";
-import { readFavourites, readResults } from "@/src/storage/progressStorage";
+import { readFavourites } from "@/src/storage/favouriteStorage";
+import { readResults } from "@/src/storage/progressStorage";
 import { loadSettings } from "@/src/storage/settingsStorage";
 
 export const settingsQuery = queryOptions({ queryKey: ["settings"], queryFn: loadSettings });

@@ -1,8 +1,6 @@
 import { listKeys, removeKeys } from "./jsonStorage";
 import { createRecordList, type RecordList } from "./recordList";
 import {
-  type Favourite,
-  favouriteSchema,
   type GameResult,
   gameResultSchema,
   type QuizResult,
@@ -10,7 +8,6 @@ import {
 } from "./recordSchemas";
 import { storageKeyPrefixes, storageKeys } from "./storageKeys";
 
-const favouriteList = createRecordList(storageKeys.favourites, favouriteSchema);
 const quizResultList = createRecordList(storageKeys.quizResults, quizResultSchema);
 
 export function getGameResultsKey({ playedAt }: GameResult): string {
@@ -23,19 +20,6 @@ function getGameResultList(result: GameResult): RecordList<GameResult> {
 
 function omitRecord<Item extends { id: string }>(records: Item[], { id }: Item): Item[] {
   return records.filter((record) => record.id !== id);
-}
-
-export async function readFavourites(): Promise<Favourite[]> {
-  return (await favouriteList.readRecords()).value;
-}
-
-/** Adds `favourite`, or removes the stored favourite with the same `wordId`. */
-export function toggleFavourite(favourite: Favourite): Promise<Favourite[]> {
-  return favouriteList.updateRecords((favourites) => {
-    const otherFavourites = favourites.filter(({ wordId }) => wordId !== favourite.wordId);
-    if (otherFavourites.length < favourites.length) return otherFavourites;
-    return [...favourites, favourite];
-  });
 }
 
 export async function readResults(): Promise<(GameResult | QuizResult)[]> {

@@ -1,7 +1,10 @@
 import formatDuration from "format-duration";
 import compact from "lodash/compact";
+import prettyBytes from "pretty-bytes";
 
 import type { Score } from "@/src/domain/scoring";
+
+export const BYTES_PER_MEGABYTE = 1_000_000;
 
 type OptionalText = string | false | undefined;
 
@@ -21,4 +24,9 @@ export function formatSeconds(seconds: number): string {
 
 export function formatScore(score: Score | undefined): string {
   return score ? `${score.correct}/${score.total}` : "–";
+}
+
+export function formatBytes(byteCount: number, locale: string): string {
+  const maximumFractionDigits = byteCount < BYTES_PER_MEGABYTE ? 0 : 1;
+  return prettyBytes(byteCount, { locale, maximumFractionDigits });
 }

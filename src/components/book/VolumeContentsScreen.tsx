@@ -7,8 +7,9 @@ import { MissingContentScreen } from "@/src/components/navigation/MissingContent
 import type { BookStackParams } from "@/src/components/navigation/routes";
 import { CardDivider } from "@/src/components/ui/Card";
 import { ExpandableCard } from "@/src/components/ui/ExpandableCard";
-import { Screen, ScrollContent, TAB_SCREEN_EDGES } from "@/src/components/ui/Screen";
+import { Screen, TAB_SCREEN_EDGES } from "@/src/components/ui/Screen";
 import { ScreenHeader } from "@/src/components/ui/ScreenHeader";
+import { ScrollContent } from "@/src/components/ui/ScrollContent";
 import { Thumbnail } from "@/src/components/ui/Thumbnail";
 import type { Module, Page } from "@/src/data/contentSchemas";
 import { hasDigitalContent } from "@/src/domain/pages";

@@ -1,20 +1,8 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SegmentedControl } from "@/src/components/ui/SegmentedControl";
-import { type CatalogVolume, findRecord } from "@/src/data/catalog";
 import { useCatalog } from "@/src/hooks/useCatalog";
-import { useSetting } from "@/src/hooks/useSettings";
-
-/** Until the user selects a volume, it is the last used one. */
-export function useVolumeSelection(): [CatalogVolume, (volumeId: string) => void] {
-  const { volumes, volumesById, pagesById } = useCatalog();
-  const lastVolumeId = useSetting("lastVolumeId");
-  const lastPage = findRecord(pagesById, useSetting("lastPageId"));
-  const [selectedVolumeId, setSelectedVolumeId] = useState<string | null>(null);
-  const volume = findRecord(volumesById, selectedVolumeId ?? lastVolumeId ?? lastPage?.volumeId);
-  return [volume ?? volumes[0], setSelectedVolumeId];
-}
 
 type Props = { volumeId: string; onChange(volumeId: string): void };
 

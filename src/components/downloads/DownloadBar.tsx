@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { screenStyles } from "@/src/components/ui/Screen";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import type { Volume } from "@/src/data/contentSchemas";
 import { colors } from "@/src/theme/colors";
 import { spacing } from "@/src/theme/metrics";

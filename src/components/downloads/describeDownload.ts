@@ -1,15 +1,7 @@
 import type { i18n as I18n } from "i18next";
-import prettyBytes from "pretty-bytes";
 
 import type { DownloadStatus } from "@/src/services/downloads/downloadQueue";
-import { joinDetails } from "@/src/utils/text";
-
-const BYTES_PER_MEGABYTE = 1_000_000;
-
-export function formatBytes(byteCount: number, locale: string): string {
-  const maximumFractionDigits = byteCount < BYTES_PER_MEGABYTE ? 0 : 1;
-  return prettyBytes(byteCount, { locale, maximumFractionDigits });
-}
+import { BYTES_PER_MEGABYTE, formatBytes, joinDetails } from "@/src/utils/text";
 
 export function describeDownload(status: DownloadStatus, { t, language }: I18n): string {
   const total = formatBytes(status.totalBytes, language);

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { EntranceAnimation } from "@/src/components/ui/EntranceAnimation";
 import { Notice } from "@/src/components/ui/Notice";
-import { screenStyles } from "@/src/components/ui/Screen";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { useObservable } from "@/src/hooks/useObservable";
 import { useRuntime } from "@/src/hooks/useRuntime";
 import { useTimeout } from "@/src/hooks/useTimeout";

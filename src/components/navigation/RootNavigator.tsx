@@ -8,7 +8,7 @@ import { PageHubScreen } from "@/src/components/page/PageHubScreen";
 import { TrackListScreen } from "@/src/components/page/TrackListScreen";
 import { PlayerScreen } from "@/src/components/player/PlayerScreen";
 import { GameGridScreen } from "@/src/components/practice/GameGridScreen";
-import { OtherAttemptsScreen } from "@/src/components/progress/OtherAttempts";
+import { OtherAttemptsScreen } from "@/src/components/progress/OtherAttemptsScreen";
 import { UnitProgressScreen } from "@/src/components/progress/UnitProgressScreen";
 import { QuizScreen } from "@/src/components/quiz/QuizScreen";
 import { ScanVolumeSheet } from "@/src/components/scan/ScanVolumeSheet";

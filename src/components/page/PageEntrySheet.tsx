@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useVolumeSelection, VolumeSelector } from "@/src/components/book/VolumeSelector";
+import { VolumeSelector } from "@/src/components/book/VolumeSelector";
 import type { RootScreenProps } from "@/src/components/navigation/routes";
 import { AppText, Caption } from "@/src/components/ui/AppText";
 import { BottomSheet } from "@/src/components/ui/BottomSheet";
@@ -14,6 +14,7 @@ import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { PaletteContext } from "@/src/hooks/usePalette";
 import { useRuntime } from "@/src/hooks/useRuntime";
 import { useUpdateSettings } from "@/src/hooks/useSettings";
+import { useVolumeSelection } from "@/src/hooks/useVolumeSelection";
 import { colors, volumePalettes } from "@/src/theme/colors";
 import { spacing } from "@/src/theme/metrics";
 

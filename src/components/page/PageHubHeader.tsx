@@ -5,9 +5,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { FittedText } from "@/src/components/ui/FittedText";
+import { LightStatusBar } from "@/src/components/ui/LightStatusBar";
 import { PillButton } from "@/src/components/ui/PillButton";
-import { LightStatusBar, screenStyles } from "@/src/components/ui/Screen";
 import { ScreenHeader } from "@/src/components/ui/ScreenHeader";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { Thumbnail } from "@/src/components/ui/Thumbnail";
 import type { PageLocation } from "@/src/data/catalog";
 import type { Page } from "@/src/data/contentSchemas";

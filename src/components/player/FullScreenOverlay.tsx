@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/src/components/ui/IconButton";
-import { screenStyles } from "@/src/components/ui/Screen";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { useObservable } from "@/src/hooks/useObservable";
 import type { Playback } from "@/src/services/playback/playback";
 import { colors } from "@/src/theme/colors";

@@ -5,17 +5,23 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Artwork } from "@/src/components/ui/Artwork";
+import { LightStatusBar } from "@/src/components/ui/LightStatusBar";
 import { Mascot } from "@/src/components/ui/Mascot";
-import { LightStatusBar, Screen, screenStyles } from "@/src/components/ui/Screen";
+import { Screen } from "@/src/components/ui/Screen";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { useVolumePalette } from "@/src/hooks/usePalette";
 import { createAudioAdapter, enforcePlaybackRate } from "@/src/services/playback/audioAdapter";
 import { AUDIO_PLAYER_OPTIONS, configureAudioSession } from "@/src/services/playback/audioSession";
 import { colors } from "@/src/theme/colors";
 
-import { PlayerControls, PlayerOption } from "./PlayerControls";
-import { PlayerHeader, PlayerTitle } from "./PlayerHeader";
+import { PlayerControls } from "./PlayerControls";
+import { PlayerHeader } from "./PlayerHeader";
+import { PlayerOption } from "./PlayerOption";
+import type { PlayerProps } from "./playerProps";
+import { PlayerTitle } from "./PlayerTitle";
 import { Transcript } from "./Transcript";
-import { type PlayerProps, useInitialMediaUri, usePlayback } from "./usePlayback";
+import { useInitialMediaUri } from "./useInitialMediaUri";
+import { usePlayback } from "./usePlayback";
 
 const SLOW_RATE = 0.75;
 

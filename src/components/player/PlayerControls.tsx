@@ -1,12 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { PillButton, type PillButtonProps } from "@/src/components/ui/PillButton";
-import { screenStyles } from "@/src/components/ui/Screen";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { useLayout } from "@/src/hooks/useLayout";
-import { usePalette } from "@/src/hooks/usePalette";
 import type { Playback } from "@/src/services/playback/playback";
-import { colors } from "@/src/theme/colors";
 import { spacing } from "@/src/theme/metrics";
 
 import { SeekBar } from "./SeekBar";
@@ -28,20 +25,6 @@ export function PlayerControls({ playback, children }: Props): ReactNode {
         <View style={styles.options}>{children}</View>
       </View>
     </View>
-  );
-}
-
-/** A button, or a switch if `isOn` is given. */
-export function PlayerOption({ isOn, ...props }: PillButtonProps & { isOn?: boolean }): ReactNode {
-  const { dark } = usePalette();
-  return (
-    <PillButton
-      role={isOn === undefined ? "button" : "switch"}
-      aria-checked={isOn}
-      color={isOn ? dark : colors.onDark}
-      backgroundColor={isOn ? colors.surface : dark}
-      {...props}
-    />
   );
 }
 

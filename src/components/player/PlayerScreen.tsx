@@ -9,8 +9,8 @@ import { MessageView } from "@/src/components/ui/MessageView";
 import { Screen } from "@/src/components/ui/Screen";
 import { ScreenHeader } from "@/src/components/ui/ScreenHeader";
 import { useCatalog } from "@/src/hooks/useCatalog";
-import { useMediaLibrary } from "@/src/hooks/useDownloads";
 import { useIsOffline } from "@/src/hooks/useIsOffline";
+import { useMediaLibrary } from "@/src/hooks/useMediaLibrary";
 import { useVolumePalette } from "@/src/hooks/usePalette";
 
 import { ListeningPlayer } from "./ListeningPlayer";

@@ -10,7 +10,7 @@ import type { Playback } from "@/src/services/playback/playback";
 import { colors } from "@/src/theme/colors";
 import { radii, spacing } from "@/src/theme/metrics";
 
-import { PlayerOption } from "./PlayerControls";
+import { PlayerOption } from "./PlayerOption";
 import { useCues } from "./useCues";
 
 type Props = { subtitleUrl: string; playback: Playback };

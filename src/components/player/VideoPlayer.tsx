@@ -3,17 +3,23 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { LightStatusBar, Screen, screenStyles } from "@/src/components/ui/Screen";
+import { LightStatusBar } from "@/src/components/ui/LightStatusBar";
+import { Screen } from "@/src/components/ui/Screen";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { configureVideoPlayer, createVideoAdapter } from "@/src/services/playback/videoAdapter";
 import { videoPalette } from "@/src/theme/colors";
 import { spacing } from "@/src/theme/metrics";
 
 import { FullScreenOverlay } from "./FullScreenOverlay";
-import { PlayerControls, PlayerOption } from "./PlayerControls";
-import { PlayerHeader, PlayerTitle } from "./PlayerHeader";
+import { PlayerControls } from "./PlayerControls";
+import { PlayerHeader } from "./PlayerHeader";
+import { PlayerOption } from "./PlayerOption";
+import type { PlayerProps } from "./playerProps";
+import { PlayerTitle } from "./PlayerTitle";
 import { Subtitles } from "./Subtitles";
 import { useFullScreen } from "./useFullScreen";
-import { type PlayerProps, useInitialMediaUri, usePlayback } from "./usePlayback";
+import { useInitialMediaUri } from "./useInitialMediaUri";
+import { usePlayback } from "./usePlayback";
 
 const VIDEO_ASPECT_RATIO = 16 / 9;
 

@@ -1,7 +1,5 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import type { Track } from "@/src/components/page/pageTracks";
-import type { Page } from "@/src/data/contentSchemas";
 import { useAppStateListener } from "@/src/hooks/useAppState";
 import { useObservable } from "@/src/hooks/useObservable";
 import { useRuntime } from "@/src/hooks/useRuntime";
@@ -10,15 +8,6 @@ import {
   type Playback,
   type PlayerAdapter,
 } from "@/src/services/playback/playback";
-
-export type PlayerProps = { page: Page; track: Track; onFailure(): void };
-
-/** Resolves `url` once, so that a download that finishes does not restart the player. */
-export function useInitialMediaUri(url: string): string {
-  const { mediaLibrary } = useRuntime();
-  const [uri] = useState(() => mediaLibrary.resolveUri(url));
-  return uri;
-}
 
 type Options = {
   /** Only the first render's adapter is used. */

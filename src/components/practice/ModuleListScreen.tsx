@@ -7,8 +7,9 @@ import { MissingContentScreen } from "@/src/components/navigation/MissingContent
 import type { PracticeStackParams } from "@/src/components/navigation/routes";
 import { useRootNavigation } from "@/src/components/navigation/useRootNavigation";
 import { Card } from "@/src/components/ui/Card";
-import { Screen, screenStyles, TAB_SCREEN_EDGES } from "@/src/components/ui/Screen";
+import { Screen, TAB_SCREEN_EDGES } from "@/src/components/ui/Screen";
 import { ScreenHeader } from "@/src/components/ui/ScreenHeader";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { listPracticeUnits } from "@/src/domain/reviewBlocks";
 import { useCatalog } from "@/src/hooks/useCatalog";
 import { volumePalettes } from "@/src/theme/colors";

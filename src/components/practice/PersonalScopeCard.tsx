@@ -7,7 +7,7 @@ import { Card } from "@/src/components/ui/Card";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { PressableRow } from "@/src/components/ui/ListRow";
 import { PillButton } from "@/src/components/ui/PillButton";
-import { screenStyles } from "@/src/components/ui/Screen";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { Thumbnail } from "@/src/components/ui/Thumbnail";
 import type { Scope } from "@/src/domain/scope";
 import { useLayout } from "@/src/hooks/useLayout";

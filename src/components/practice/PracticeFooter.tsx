@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { useRootNavigation } from "@/src/components/navigation/useRootNavigation";
 import { Button } from "@/src/components/ui/Button";
-import { ScreenFooter } from "@/src/components/ui/Screen";
+import { ScreenFooter } from "@/src/components/ui/ScreenFooter";
 import type { Scope } from "@/src/domain/scope";
 
 type Props = { label: string; scope: Scope };

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
 import { useScopeDescription } from "@/src/components/practice/useScopeDescription";
-import { InputGuard } from "@/src/components/round/InputGuard";
 import { AppText } from "@/src/components/ui/AppText";
 import type { ArtworkName } from "@/src/components/ui/Artwork";
 import { Card } from "@/src/components/ui/Card";
 import { IconButton } from "@/src/components/ui/IconButton";
+import { InputGuard } from "@/src/components/ui/InputGuard";
 import { ListRow } from "@/src/components/ui/ListRow";
-import { screenStyles } from "@/src/components/ui/Screen";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { Thumbnail } from "@/src/components/ui/Thumbnail";
 import { getResultScope, isGameResult, type Result } from "@/src/domain/progress";
 import { useDeleteResult } from "@/src/hooks/useProgress";

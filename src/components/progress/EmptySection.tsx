@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Caption } from "@/src/components/ui/AppText";
 import type { ArtworkName } from "@/src/components/ui/Artwork";
 import { Card } from "@/src/components/ui/Card";
-import { screenStyles } from "@/src/components/ui/Screen";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { Thumbnail } from "@/src/components/ui/Thumbnail";
 import { spacing } from "@/src/theme/metrics";
 

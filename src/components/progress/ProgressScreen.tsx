@@ -2,23 +2,25 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import { useVolumeSelection, VolumeSelector } from "@/src/components/book/VolumeSelector";
+import { VolumeSelector } from "@/src/components/book/VolumeSelector";
 import { useRootNavigation } from "@/src/components/navigation/useRootNavigation";
 import { PersonalScopeCard } from "@/src/components/practice/PersonalScopeCard";
 import { Button, SecondaryButton } from "@/src/components/ui/Button";
 import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { MessageView } from "@/src/components/ui/MessageView";
-import { Screen, screenStyles, TAB_SCREEN_EDGES } from "@/src/components/ui/Screen";
+import { Screen, TAB_SCREEN_EDGES } from "@/src/components/ui/Screen";
 import { TabHeader } from "@/src/components/ui/ScreenHeader";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { listPracticeUnits } from "@/src/domain/reviewBlocks";
 import { DIFFICULT_WORDS_SCOPE, FAVOURITES_SCOPE } from "@/src/domain/scope";
 import { useFavouriteWords } from "@/src/hooks/useFavourites";
 import { useProgress, useResetProgress } from "@/src/hooks/useProgress";
+import { useVolumeSelection } from "@/src/hooks/useVolumeSelection";
 import { colors, volumePalettes } from "@/src/theme/colors";
 import { spacing } from "@/src/theme/metrics";
 
-import { OtherAttemptsCard } from "./OtherAttempts";
+import { OtherAttemptsCard } from "./OtherAttemptsCard";
 import { UnitProgressCard } from "./UnitProgressCard";
 
 function ResetProgressButton(): ReactNode {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Caption } from "@/src/components/ui/AppText";
 import { Card } from "@/src/components/ui/Card";
 import { FittedText } from "@/src/components/ui/FittedText";
-import { screenStyles } from "@/src/components/ui/Screen";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { SpeakerButton } from "@/src/components/ui/SpeakerButton";
 import type { QuizQuestion } from "@/src/data/contentSchemas";
 import { useLayout } from "@/src/hooks/useLayout";

@@ -9,7 +9,7 @@ import { RoundLayout } from "@/src/components/round/RoundLayout";
 import { RoundTip } from "@/src/components/round/RoundTip";
 import type { RoundControls } from "@/src/components/round/useRounds";
 import { Button } from "@/src/components/ui/Button";
-import { ScreenFooter } from "@/src/components/ui/Screen";
+import { ScreenFooter } from "@/src/components/ui/ScreenFooter";
 import type { QuizQuestion } from "@/src/data/contentSchemas";
 import { isSentenceCorrect } from "@/src/domain/sentence";
 import { useAutoplayClip } from "@/src/hooks/useClip";

@@ -4,14 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Caption } from "@/src/components/ui/AppText";
-import {
-  findDropIndex,
-  getCenter,
-  insertTile,
-  type Point,
-  type Rectangle,
-  removeTile,
-} from "@/src/domain/sentence";
+import { insertTile, removeTile } from "@/src/domain/sentence";
+import { findDropIndex, getCenter, type Point, type Rectangle } from "@/src/domain/tileLayout";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useLayout } from "@/src/hooks/useLayout";
 import { usePalette } from "@/src/hooks/usePalette";

@@ -6,7 +6,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { AppText, GERMAN_LANGUAGE_TAG } from "@/src/components/ui/AppText";
 import { RaisedPressable } from "@/src/components/ui/RaisedPressable";
-import type { Point } from "@/src/domain/sentence";
+import type { Point } from "@/src/domain/tileLayout";
 import { colors } from "@/src/theme/colors";
 import { radii, spacing } from "@/src/theme/metrics";
 

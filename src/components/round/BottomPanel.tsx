@@ -3,11 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { EntranceAnimation } from "@/src/components/ui/EntranceAnimation";
-import { screenStyles } from "@/src/components/ui/Screen";
+import { InputGuard } from "@/src/components/ui/InputGuard";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { useLayout } from "@/src/hooks/useLayout";
 import { maxWidths, radii, spacing } from "@/src/theme/metrics";
-
-import { InputGuard } from "./InputGuard";
 
 type Props = { backgroundColor: string; actions: ReactNode; children: ReactNode };
 

@@ -6,7 +6,7 @@ import { AppText } from "@/src/components/ui/AppText";
 import { Button, SecondaryButton } from "@/src/components/ui/Button";
 import { Grid } from "@/src/components/ui/Grid";
 import { IconBadge } from "@/src/components/ui/IconBadge";
-import { screenStyles } from "@/src/components/ui/Screen";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { colors } from "@/src/theme/colors";
 

@@ -9,7 +9,7 @@ import {
   RaisedPressable,
   type RaisedPressableProps,
 } from "@/src/components/ui/RaisedPressable";
-import type { OptionState } from "@/src/domain/roundProgress";
+import type { OptionState } from "@/src/domain/optionState";
 import { useLayout } from "@/src/hooks/useLayout";
 import { colors } from "@/src/theme/colors";
 import { radii, spacing } from "@/src/theme/metrics";

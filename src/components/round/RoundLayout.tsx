@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SectionLabel } from "@/src/components/ui/AppText";
 import { EntranceAnimation } from "@/src/components/ui/EntranceAnimation";
-import { screenStyles, ScrollContent } from "@/src/components/ui/Screen";
+import { InputGuard } from "@/src/components/ui/InputGuard";
+import { screenStyles } from "@/src/components/ui/screenStyles";
+import { ScrollContent } from "@/src/components/ui/ScrollContent";
 import { useInitialFocus } from "@/src/hooks/useInitialFocus";
 import { useLayout } from "@/src/hooks/useLayout";
 import { maxWidths, spacing } from "@/src/theme/metrics";
-
-import { InputGuard } from "./InputGuard";
 
 /** The tip and the footer take this height in turn, so the tiles stay still after an answer. */
 const FOOTER_HEIGHT = 150;

@@ -5,8 +5,11 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText, Caption } from "@/src/components/ui/AppText";
 import { EntranceAnimation } from "@/src/components/ui/EntranceAnimation";
+import { InputGuard } from "@/src/components/ui/InputGuard";
 import { Mascot } from "@/src/components/ui/Mascot";
-import { Screen, ScreenFooter, ScrollContent } from "@/src/components/ui/Screen";
+import { Screen } from "@/src/components/ui/Screen";
+import { ScreenFooter } from "@/src/components/ui/ScreenFooter";
+import { ScrollContent } from "@/src/components/ui/ScrollContent";
 import { Star } from "@/src/components/ui/Stars";
 import type { Result } from "@/src/domain/progress";
 import { countStars, MAX_STAR_COUNT } from "@/src/domain/scoring";
@@ -17,7 +20,6 @@ import { colors } from "@/src/theme/colors";
 import { durationsMs, maxWidths, spacing } from "@/src/theme/metrics";
 import { joinLabels } from "@/src/utils/text";
 
-import { InputGuard } from "./InputGuard";
 import { SavedResultStatus } from "./SavedResultStatus";
 
 const PRAISE_KEYS_BY_STAR_COUNT = ["noStar", "oneStar", "twoStars", "threeStars"] as const;

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { getOptionState, type OptionState } from "@/src/domain/roundProgress";
+import { getOptionState, type OptionState } from "@/src/domain/optionState";
 
 export type AnswerProps = {
   /** False while the round's question is not available, and after the answer. */

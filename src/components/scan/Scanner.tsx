@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useRootNavigation } from "@/src/components/navigation/useRootNavigation";
 import { IconButton } from "@/src/components/ui/IconButton";
+import { LightStatusBar } from "@/src/components/ui/LightStatusBar";
 import { PillButton } from "@/src/components/ui/PillButton";
-import { LightStatusBar, ScreenFooter } from "@/src/components/ui/Screen";
+import { ScreenFooter } from "@/src/components/ui/ScreenFooter";
 import { findRecord } from "@/src/data/catalog";
 import { useIsAppActive } from "@/src/hooks/useAppState";
 import { useCatalog } from "@/src/hooks/useCatalog";

@@ -8,8 +8,9 @@ import { AppText, Caption, SectionLabel } from "@/src/components/ui/AppText";
 import { Card, CardDivider } from "@/src/components/ui/Card";
 import { ListRow, PressableRow } from "@/src/components/ui/ListRow";
 import { Mascot } from "@/src/components/ui/Mascot";
-import { Screen, ScrollContent } from "@/src/components/ui/Screen";
+import { Screen } from "@/src/components/ui/Screen";
 import { ScreenHeader } from "@/src/components/ui/ScreenHeader";
+import { ScrollContent } from "@/src/components/ui/ScrollContent";
 
 const PRIVACY_TOPICS = ["accounts", "camera", "progress", "statistics"] as const;
 const CREDIT_TOPICS = ["texts", "voice", "pictures", "font"] as const;

@@ -2,13 +2,13 @@ import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { formatBytes } from "@/src/components/downloads/describeDownload";
 import { Caption } from "@/src/components/ui/AppText";
 import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
 import { PressableRow } from "@/src/components/ui/ListRow";
-import { useMediaLibrary } from "@/src/hooks/useDownloads";
+import { useMediaLibrary } from "@/src/hooks/useMediaLibrary";
 import { useRuntime } from "@/src/hooks/useRuntime";
 import { colors } from "@/src/theme/colors";
+import { formatBytes } from "@/src/utils/text";
 
 export function DeleteMediaRow(): ReactNode {
   const { t, i18n } = useTranslation();

@@ -5,8 +5,9 @@ import { FlatList, StyleSheet } from "react-native";
 import licenses from "@/assets/licenses.json";
 import { Caption } from "@/src/components/ui/AppText";
 import { ExpandableCard } from "@/src/components/ui/ExpandableCard";
-import { Screen, screenStyles } from "@/src/components/ui/Screen";
+import { Screen } from "@/src/components/ui/Screen";
 import { ScreenHeader } from "@/src/components/ui/ScreenHeader";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { spacing } from "@/src/theme/metrics";
 
 export function LicensesScreen(): ReactNode {

@@ -13,7 +13,8 @@ import { maxWidths, radii, spacing } from "@/src/theme/metrics";
 import { AppText } from "./AppText";
 import { EntranceAnimation } from "./EntranceAnimation";
 import { IconButton } from "./IconButton";
-import { LightStatusBar, screenStyles } from "./Screen";
+import { LightStatusBar } from "./LightStatusBar";
+import { screenStyles } from "./screenStyles";
 
 const DISMISS_DISTANCE = 80;
 

@@ -9,7 +9,8 @@ import type { MascotName } from "./Artwork";
 import { FittedText } from "./FittedText";
 import type { IconName } from "./Icon";
 import { Mascot } from "./Mascot";
-import { ScreenFooter, ScrollContent } from "./Screen";
+import { ScreenFooter } from "./ScreenFooter";
+import { ScrollContent } from "./ScrollContent";
 
 type Props = {
   mascot?: MascotName;

@@ -2,8 +2,8 @@ import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { useMediaLibrary } from "@/src/hooks/useDownloads";
 import { useIsOffline } from "@/src/hooks/useIsOffline";
+import { useMediaLibrary } from "@/src/hooks/useMediaLibrary";
 import { colors } from "@/src/theme/colors";
 
 import { Icon } from "./Icon";

@@ -7,7 +7,7 @@ import { MIN_TOUCH_SIZE, spacing } from "@/src/theme/metrics";
 
 import { FittedText } from "./FittedText";
 import { IconButton } from "./IconButton";
-import { screenStyles } from "./Screen";
+import { screenStyles } from "./screenStyles";
 
 type Props = {
   title?: string;

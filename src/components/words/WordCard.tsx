@@ -6,7 +6,7 @@ import { AppText, Caption, SectionLabel } from "@/src/components/ui/AppText";
 import { SecondaryButton } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { Picture } from "@/src/components/ui/Picture";
-import { screenStyles } from "@/src/components/ui/Screen";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { SpeakerButton } from "@/src/components/ui/SpeakerButton";
 import type { Word } from "@/src/data/contentSchemas";
 import { formatPlural, getTranslation } from "@/src/domain/words";

@@ -8,7 +8,7 @@ import { FittedText } from "@/src/components/ui/FittedText";
 import { FlatPressable } from "@/src/components/ui/FlatPressable";
 import { Icon } from "@/src/components/ui/Icon";
 import { IconButton } from "@/src/components/ui/IconButton";
-import { screenStyles } from "@/src/components/ui/Screen";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { Thumbnail } from "@/src/components/ui/Thumbnail";
 import type { Word } from "@/src/data/contentSchemas";
 import { formatPlural, formatWord } from "@/src/domain/words";

@@ -6,8 +6,9 @@ import type { RootScreenProps } from "@/src/components/navigation/routes";
 import { EmptyScopeScreen } from "@/src/components/practice/EmptyScopeScreen";
 import { PracticeFooter } from "@/src/components/practice/PracticeFooter";
 import { useScopeDescription } from "@/src/components/practice/useScopeDescription";
-import { Screen, screenStyles } from "@/src/components/ui/Screen";
+import { Screen } from "@/src/components/ui/Screen";
 import { ScreenHeader } from "@/src/components/ui/ScreenHeader";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { useScopeContent } from "@/src/hooks/useScopeContent";
 import { joinDetails } from "@/src/utils/text";
 

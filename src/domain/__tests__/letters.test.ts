@@ -1,4 +1,4 @@
-import { createSeededRandom } from "@/dev/testing/practiceRecords";
+import { createSeededRandom } from "@/dev/testing/seededRandom";
 import {
   countRemainingAttempts,
   createLetterPuzzle,

@@ -1,6 +1,7 @@
 import countBy from "lodash/countBy";
 
-import { buildWords, createSeededRandom } from "@/dev/testing/practiceRecords";
+import { buildWords } from "@/dev/testing/practiceRecords";
+import { createSeededRandom } from "@/dev/testing/seededRandom";
 import { createMemoryState, listMemoryOutcomes, reduceMemoryState } from "@/src/domain/memory";
 
 /** The cards are not shuffled, so the pairs are 0 and 1, 2 and 3, and 4 and 5. */

@@ -1,6 +1,6 @@
 import times from "lodash/times";
 
-import { createSeededRandom } from "@/dev/testing/practiceRecords";
+import { createSeededRandom } from "@/dev/testing/seededRandom";
 import { createQuiz } from "@/src/domain/quiz";
 
 const CHOICE_QUESTION = { type: "choice", options: ["ja", "nein", "doch"], correctIndex: 1 };

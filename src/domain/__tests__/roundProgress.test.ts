@@ -1,5 +1,5 @@
+import { getOptionState } from "@/src/domain/optionState";
 import {
-  getOptionState,
   getStreakLength,
   initialRoundProgress,
   reduceRoundProgress,

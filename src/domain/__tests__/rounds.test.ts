@@ -2,7 +2,8 @@ import fc from "fast-check";
 import countBy from "lodash/countBy";
 import times from "lodash/times";
 
-import { buildWord, buildWords, createSeededRandom } from "@/dev/testing/practiceRecords";
+import { buildWord, buildWords } from "@/dev/testing/practiceRecords";
+import { createSeededRandom } from "@/dev/testing/seededRandom";
 import { createMemoryState } from "@/src/domain/memory";
 import { canPlayGame, createRounds, findNextGame } from "@/src/domain/rounds";
 

@@ -5,13 +5,12 @@ import {
   buildQuizResult,
   GAME_RESULTS_KEY,
 } from "@/dev/testing/practiceRecords";
+import { readFavourites, toggleFavourite } from "@/src/storage/favouriteStorage";
 import {
   deleteProgress,
   deleteResult,
-  readFavourites,
   readResults,
   saveResult,
-  toggleFavourite,
 } from "@/src/storage/progressStorage";
 
 const TRUNCATED_JSON = '[{"id":"old","corr';

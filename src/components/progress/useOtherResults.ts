@@ -1,0 +1,14 @@
+import { getResultScope, type Result } from "@/src/domain/progress";
+import { listPracticeUnits } from "@/src/domain/reviewBlocks";
+import { getScopeKey } from "@/src/domain/scope";
+import { useCatalog } from "@/src/hooks/useCatalog";
+import { useProgress } from "@/src/hooks/useProgress";
+
+/** Returns the results that no module or review lists, including those of a removed module. */
+export function useOtherResults(): Result[] {
+  const units = useCatalog().volumes.flatMap(({ modules }) => listPracticeUnits(modules));
+  const unitScopeKeys = new Set(units.map(getScopeKey));
+  return useProgress().results.filter(
+    (result) => !unitScopeKeys.has(getScopeKey(getResultScope(result))),
+  );
+}
