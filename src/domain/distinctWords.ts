@@ -5,7 +5,7 @@ import { getTranslation } from "./words";
 
 /** Two words' pictures have different names but the same content hash if the files are equal. */
 function getPictureHash({ imageUrl }: Word): string {
-  return imageUrl.slice(imageUrl.indexOf("."));
+  return imageUrl.split(".")[1];
 }
 
 /** A picture's label is its translation, so a screen reader would name both pictures alike. */

@@ -1,13 +1,17 @@
 import groupBy from "lodash/groupBy";
 
-import type { Game, GameResult, QuizMode, QuizResult } from "@/src/storage/recordSchemas";
+import {
+  type Game,
+  type GameResult,
+  isGameResult,
+  type QuizMode,
+  type Result,
+} from "@/src/storage/recordSchemas";
 
 import { getScopeKey, type Scope } from "./scope";
 import { findBestScore, getScoreRatio, type Score } from "./scoring";
 
 const CORRECT_GAMES_TO_CLEAR_WORD = 2;
-
-export type Result = GameResult | QuizResult;
 
 export type Progress = {
   /** All results, oldest first. */
@@ -15,10 +19,6 @@ export type Progress = {
   resultsByScopeKey: Partial<Record<string, Result[]>>;
   difficultWordIds: string[];
 };
-
-export function isGameResult(result: Result): result is GameResult {
-  return "game" in result;
-}
 
 export function getResultScope(result: Result): Scope {
   if (isGameResult(result)) return { type: result.scopeType, id: result.scopeId };

@@ -1,7 +1,16 @@
 import type { QuizQuestion } from "@/src/data/contentSchemas";
+import type { QuizMode, QuizResult } from "@/src/storage/recordSchemas";
 
 import { type RandomSource, shuffleItems } from "./random";
+import type { Outcome } from "./roundProgress";
 import { shuffleTokens } from "./sentence";
+
+export type FinishedQuiz = {
+  moduleId: string;
+  mode: QuizMode;
+  questions: QuizQuestion[];
+  outcomes: Outcome[];
+};
 
 function shuffleQuestion(question: QuizQuestion, random: RandomSource): QuizQuestion {
   if (question.type === "build") {
@@ -15,4 +24,24 @@ function shuffleQuestion(question: QuizQuestion, random: RandomSource): QuizQues
 /** Returns `questions` in the book's order, each with its options or tiles shuffled. */
 export function createQuiz(questions: QuizQuestion[], random: RandomSource): QuizQuestion[] {
   return questions.map((question) => shuffleQuestion(question, random));
+}
+
+export function listMissedQuestions({ questions, outcomes }: FinishedQuiz): QuizQuestion[] {
+  return questions.filter((_, index) => outcomes[index] !== "correct");
+}
+
+export function createQuizResult(
+  finishedQuiz: FinishedQuiz,
+  id: string,
+  finishTime: Date,
+): QuizResult {
+  const { moduleId, mode, questions } = finishedQuiz;
+  return {
+    id,
+    playedAt: finishTime.toISOString(),
+    moduleId,
+    mode,
+    correct: questions.length - listMissedQuestions(finishedQuiz).length,
+    total: questions.length,
+  };
 }

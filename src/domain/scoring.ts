@@ -8,7 +8,7 @@ const STAR_PERCENTAGES = [40, 70, 100];
 export const MAX_STAR_COUNT = STAR_PERCENTAGES.length;
 
 export function countStars(score: Score | undefined): number {
-  if (!score || score.total === 0) return 0;
+  if (!score) return 0;
   return STAR_PERCENTAGES.filter((percent) => score.correct * 100 >= score.total * percent).length;
 }
 

@@ -16,6 +16,10 @@ export function useFavouriteWords(): Word[] {
   return findRecords(catalog.wordsById, wordIds);
 }
 
+export function useModuleFavourites(moduleId: string): Word[] {
+  return useFavouriteWords().filter((word) => word.moduleId === moduleId);
+}
+
 export function useIsFavourite(wordId: string): boolean {
   return useSuspenseQuery({
     ...favouritesQuery,

@@ -1,9 +1,10 @@
 import { useMutation, useQueryClient, useSuspenseQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import type { Progress, Result } from "@/src/domain/progress";
+import type { Progress } from "@/src/domain/progress";
 import { favouritesQuery, progressQuery } from "@/src/services/queries";
 import { deleteProgress, deleteResult, saveResult } from "@/src/storage/progressStorage";
+import type { Result } from "@/src/storage/recordSchemas";
 
 export function useProgress(): Progress {
   return useSuspenseQuery(progressQuery).data;

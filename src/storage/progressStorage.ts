@@ -3,8 +3,9 @@ import { createRecordList, type RecordList } from "./recordList";
 import {
   type GameResult,
   gameResultSchema,
-  type QuizResult,
+  isGameResult,
   quizResultSchema,
+  type Result,
 } from "./recordSchemas";
 import { storageKeyPrefixes, storageKeys } from "./storageKeys";
 
@@ -22,7 +23,7 @@ function omitRecord<Item extends { id: string }>(records: Item[], { id }: Item):
   return records.filter((record) => record.id !== id);
 }
 
-export async function readResults(): Promise<(GameResult | QuizResult)[]> {
+export async function readResults(): Promise<Result[]> {
   const monthKeys = await listKeys(storageKeyPrefixes.gameResults);
   const lists = [
     ...monthKeys.map((key) => createRecordList(key, gameResultSchema)),
@@ -33,16 +34,16 @@ export async function readResults(): Promise<(GameResult | QuizResult)[]> {
 }
 
 /** Stores `result` once, however often it is called with the same `result.id`. */
-export async function saveResult(result: GameResult | QuizResult): Promise<void> {
-  if ("game" in result) {
+export async function saveResult(result: Result): Promise<void> {
+  if (isGameResult(result)) {
     await getGameResultList(result).updateRecords((list) => [...omitRecord(list, result), result]);
   } else {
     await quizResultList.updateRecords((list) => [...omitRecord(list, result), result]);
   }
 }
 
-export async function deleteResult(result: GameResult | QuizResult): Promise<void> {
-  if ("game" in result) {
+export async function deleteResult(result: Result): Promise<void> {
+  if (isGameResult(result)) {
     await getGameResultList(result).updateRecords((list) => omitRecord(list, result));
   } else {
     await quizResultList.updateRecords((list) => omitRecord(list, result));

@@ -62,5 +62,10 @@ export type GameResult = z.infer<typeof gameResultSchema>;
 export type Game = GameResult["game"];
 export type QuizResult = z.infer<typeof quizResultSchema>;
 export type QuizMode = QuizResult["mode"];
+export type Result = GameResult | QuizResult;
 export type DownloadRequest = z.infer<typeof downloadRequestSchema>;
 export type Settings = z.infer<typeof storedSettingsSchema> & { installId: string };
+
+export function isGameResult(result: Result): result is GameResult {
+  return "game" in result;
+}

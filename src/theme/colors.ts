@@ -16,7 +16,6 @@ export const colors = {
   successDark: "#E0A100",
   videoBackground: "#17162A",
   onDark: "#FFFFFF",
-  onDarkSecondary: "#CFCDDC",
   /** Lightens a dark or colored background. */
   highlight: "rgba(255, 255, 255, 0.16)",
   highlightStrong: "rgba(255, 255, 255, 0.4)",

@@ -26,7 +26,9 @@ export function GameScreen({ route }: RootScreenProps<"Game">): ReactNode {
   const { palette } = useScopeDescription(scope);
   // The first value is kept, so that a content update does not change a running game.
   const [pool] = useState(useScopeContent(scope));
-  const [{ game, retryWords, wordOutcomes }, setState] = useState<GameState>(route.params);
+  const [{ game, retryWords, wordOutcomes }, setState] = useState<GameState>({
+    game: route.params.game,
+  });
   const targetWords = retryWords ?? pool.scopeWords;
 
   function handleFinish(outcomes: WordOutcome[]): void {

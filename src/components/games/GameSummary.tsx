@@ -1,13 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MessageScreen } from "@/src/components/navigation/MessageScreen";
 import { useRootNavigation } from "@/src/components/navigation/useRootNavigation";
 import { Summary } from "@/src/components/round/Summary";
 import { SectionLabel } from "@/src/components/ui/AppText";
 import { Button, SecondaryButton } from "@/src/components/ui/Button";
 import { Grid } from "@/src/components/ui/Grid";
-import { MessageView } from "@/src/components/ui/MessageView";
-import { Screen } from "@/src/components/ui/Screen";
 import { WordRow } from "@/src/components/words/WordRow";
 import { createGameResult, type FinishedGame, listMissedWords } from "@/src/domain/gameResult";
 import { usePalette } from "@/src/hooks/usePalette";
@@ -26,16 +25,13 @@ export function GameSummary({ onRetryMistakes, onNextGame, ...finishedGame }: Pr
 
   if (!result) {
     return (
-      <Screen palette={palette}>
-        <MessageView
-          mascot="puzzledMascot"
-          badge="wifi"
-          title={t("games.allSkippedTitle")}
-          body={t("games.allSkippedBody")}
-        >
-          <Button label={t("common.back")} onPress={() => navigation.goBack()} />
-        </MessageView>
-      </Screen>
+      <MessageScreen
+        palette={palette}
+        mascot="puzzledMascot"
+        badge="wifi"
+        title={t("games.allSkippedTitle")}
+        body={t("games.allSkippedBody")}
+      />
     );
   }
 

@@ -5,12 +5,20 @@ import { Platform, StyleSheet, View } from "react-native";
 
 import { FittedText } from "@/src/components/ui/FittedText";
 import { FlatPressable } from "@/src/components/ui/FlatPressable";
-import { Icon } from "@/src/components/ui/Icon";
+import { Icon, type IconName } from "@/src/components/ui/Icon";
 import { brandPalette, colors } from "@/src/theme/colors";
 import { maxWidths, radii, spacing } from "@/src/theme/metrics";
 
-/** In the order of the navigator's screens. Each name is both an icon and a text key. */
-const TAB_NAMES = ["scan", "book", "practice", "progress"] as const;
+import type { TabParams } from "./routes";
+
+type Tab = { icon: IconName; textKey: Lowercase<keyof TabParams> };
+
+const TABS_BY_ROUTE_NAME: Record<string, Tab> = {
+  Scan: { icon: "camera", textKey: "scan" },
+  Book: { icon: "book", textKey: "book" },
+  Practice: { icon: "practice", textKey: "practice" },
+  Progress: { icon: "progress", textKey: "progress" },
+} satisfies Record<keyof TabParams, Tab>;
 
 /** iOS has no trait for the tab role, so VoiceOver would not present a tab as a control. */
 const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
@@ -29,23 +37,25 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.small) }]}>
       <View role="tablist" style={styles.tabs}>
-        {TAB_NAMES.map((tabName, tabIndex) => {
+        {state.routes.map((route, tabIndex) => {
+          const { icon, textKey } = TABS_BY_ROUTE_NAME[route.name];
+          const label = t(`tabs.${textKey}`);
           const isSelected = tabIndex === state.index;
           const color = isSelected ? brandPalette.dark : colors.textSecondary;
           return (
             <FlatPressable
-              key={tabName}
+              key={route.key}
               role={TAB_ROLE}
-              label={t(`tabs.${tabName}`)}
+              label={label}
               aria-selected={isSelected}
               style={styles.tab}
               onPress={() => handlePress(tabIndex)}
             >
               <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-                <Icon name={tabName} size={19} color={color} />
+                <Icon name={icon} size={19} color={color} />
               </View>
               <FittedText variant="smallBold" color={color} isCentered>
-                {t(`tabs.${tabName}`)}
+                {label}
               </FittedText>
             </FlatPressable>
           );

@@ -11,8 +11,9 @@ import { InputGuard } from "@/src/components/ui/InputGuard";
 import { ListRow } from "@/src/components/ui/ListRow";
 import { screenStyles } from "@/src/components/ui/screenStyles";
 import { Thumbnail } from "@/src/components/ui/Thumbnail";
-import { getResultScope, isGameResult, type Result } from "@/src/domain/progress";
+import { getResultScope } from "@/src/domain/progress";
 import { useDeleteResult } from "@/src/hooks/useProgress";
+import { isGameResult, type Result } from "@/src/storage/recordSchemas";
 import { colors } from "@/src/theme/colors";
 import { formatScore, joinDetails, joinLabels } from "@/src/utils/text";
 

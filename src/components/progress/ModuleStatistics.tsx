@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { FittedText } from "@/src/components/ui/FittedText";
 import { Grid } from "@/src/components/ui/Grid";
 import { findBestGameScore, findBestQuizScore, getScopeResults } from "@/src/domain/progress";
-import { useFavouriteWords } from "@/src/hooks/useFavourites";
+import { useModuleFavourites } from "@/src/hooks/useFavourites";
 import { useLayout } from "@/src/hooks/useLayout";
 import { useProgress } from "@/src/hooks/useProgress";
 import { colors } from "@/src/theme/colors";
@@ -16,7 +16,7 @@ export function ModuleStatistics({ moduleId }: { moduleId: string }): ReactNode 
   const { t } = useTranslation();
   const { hasLargeText } = useLayout();
   const results = getScopeResults(useProgress(), { type: "module", id: moduleId });
-  const favouriteWords = useFavouriteWords().filter((word) => word.moduleId === moduleId);
+  const favouriteWords = useModuleFavourites(moduleId);
   const statistics = [
     { name: t("progress.bestGame"), value: formatScore(findBestGameScore(results)) },
     {

@@ -12,7 +12,7 @@ import { Screen } from "@/src/components/ui/Screen";
 import { ScreenHeader } from "@/src/components/ui/ScreenHeader";
 import { WordRow } from "@/src/components/words/WordRow";
 import { getScopeResults } from "@/src/domain/progress";
-import { useFavouriteWords } from "@/src/hooks/useFavourites";
+import { useModuleFavourites } from "@/src/hooks/useFavourites";
 import { useProgress } from "@/src/hooks/useProgress";
 import { spacing } from "@/src/theme/metrics";
 
@@ -22,7 +22,7 @@ import { ModuleStatistics } from "./ModuleStatistics";
 
 function ModuleSections({ moduleId }: { moduleId: string }): ReactNode {
   const { t } = useTranslation();
-  const favouriteWords = useFavouriteWords().filter((word) => word.moduleId === moduleId);
+  const favouriteWords = useModuleFavourites(moduleId);
   return (
     <>
       <Card style={styles.statistics}>

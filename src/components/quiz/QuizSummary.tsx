@@ -8,38 +8,17 @@ import { AppText, Caption, SectionLabel } from "@/src/components/ui/AppText";
 import { Button, SecondaryButton } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { Grid } from "@/src/components/ui/Grid";
-import type { QuizQuestion } from "@/src/data/contentSchemas";
-import type { Outcome } from "@/src/domain/roundProgress";
-import type { QuizMode, QuizResult } from "@/src/storage/recordSchemas";
+import { createQuizResult, type FinishedQuiz, listMissedQuestions } from "@/src/domain/quiz";
 import { spacing } from "@/src/theme/metrics";
 import { createId } from "@/src/utils/createId";
 
-type Props = {
-  moduleId: string;
-  mode: QuizMode;
-  questions: QuizQuestion[];
-  outcomes: Outcome[];
-  onPlayAgain(): void;
-};
+type Props = FinishedQuiz & { onPlayAgain(): void };
 
-export function QuizSummary({
-  moduleId,
-  mode,
-  questions,
-  outcomes,
-  onPlayAgain,
-}: Props): ReactNode {
+export function QuizSummary({ onPlayAgain, ...finishedQuiz }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const missedQuestions = questions.filter((_, index) => outcomes[index] !== "correct");
-  const [result] = useState<QuizResult>(() => ({
-    id: createId(),
-    moduleId,
-    mode,
-    correct: questions.length - missedQuestions.length,
-    total: questions.length,
-    playedAt: new Date().toISOString(),
-  }));
+  const [result] = useState(() => createQuizResult(finishedQuiz, createId(), new Date()));
+  const missedQuestions = listMissedQuestions(finishedQuiz);
 
   return (
     <Summary

@@ -6,9 +6,10 @@ import { AppText } from "@/src/components/ui/AppText";
 import { Icon } from "@/src/components/ui/Icon";
 import { Notice } from "@/src/components/ui/Notice";
 import { PillButton } from "@/src/components/ui/PillButton";
-import { isGameResult, isNewBest, type Result } from "@/src/domain/progress";
+import { isNewBest } from "@/src/domain/progress";
 import { useProgress, useSaveResult } from "@/src/hooks/useProgress";
 import { useRuntime } from "@/src/hooks/useRuntime";
+import { isGameResult, type Result } from "@/src/storage/recordSchemas";
 import { colors } from "@/src/theme/colors";
 import { radii, spacing } from "@/src/theme/metrics";
 

@@ -35,7 +35,6 @@ const GLYPH_NAMES = {
   quiz: "circle-question",
   retry: "arrow-rotate-right",
   rewind: "arrow-rotate-left",
-  scan: "camera",
   search: "magnifying-glass",
   settings: "gear",
   speaker: "volume-high",

@@ -12,11 +12,9 @@ import { Mascot } from "./Mascot";
 import { ScreenFooter } from "./ScreenFooter";
 import { ScrollContent } from "./ScrollContent";
 
-type Props = {
-  mascot?: MascotName;
-  badge?: IconName;
-  title: string;
-  body: string;
+export type MessageContent = { mascot?: MascotName; badge?: IconName; title: string; body: string };
+
+type Props = MessageContent & {
   /** The buttons that say what to do next. */
   children: ReactNode;
 };
