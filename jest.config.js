@@ -12,12 +12,12 @@ const ESM_ONLY_PACKAGES = [
 
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 
-function createAppProject(platform) {
+function createAppProject(platform, testDirectory) {
   const [packagePattern, ...otherPatterns] = transformIgnorePatterns;
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ["<rootDir>/src"],
+    roots: [`<rootDir>/${testDirectory}`],
     testMatch: ["**/__tests__/*.test.ts?(x)"],
     resolver: "react-native-worklets/jest/resolver",
     // The React Native build of axios uses a mocked XMLHttpRequest and never reaches the server.
@@ -42,7 +42,13 @@ const nodeProject = {
 };
 
 module.exports = {
-  projects: [createAppProject("ios"), createAppProject("android"), nodeProject],
+  projects: [
+    createAppProject("ios", "src"),
+    // Only the whole-app tests reach code that differs between the platforms.
+    createAppProject("android", "src/__tests__"),
+    nodeProject,
+  ],
+  maxWorkers: "100%",
   testTimeout: 120_000,
   watchman: false,
 };

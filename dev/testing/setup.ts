@@ -7,6 +7,7 @@ import { AppState, BackHandler } from "react-native";
 
 import * as mockDevice from "./fakeDevice";
 import * as mockPlayers from "./fakePlayers";
+import { createSeededRandom } from "./seededRandom";
 
 jest.mock("@react-native-async-storage/async-storage", () => mockDevice.fakeAsyncStorage);
 jest.mock("expo-audio", () => ({
@@ -47,6 +48,9 @@ BackHandler.addEventListener = (_, listener) => mockDevice.subscribeToDevice("ba
 delete Intl.PluralRules;
 delete AbortSignal.prototype.throwIfAborted;
 
+// React captures a stack for every element, which is slow at the 100 frames that Jest sets.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 const loggedMessages = [];
@@ -57,6 +61,7 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.clearAllMocks();
   mockDevice.resetDevice();
+  Math.random = createSeededRandom();
 });
 
 afterEach(() => {
