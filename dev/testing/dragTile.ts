@@ -27,8 +27,13 @@ export async function dragTile(token, { columnOffset = 0, rowOffset = 0 }) {
     translationX: columnOffset * TILE_SIZE,
     translationY: rowOffset * TILE_SIZE,
   };
+  const { getBoundingClientRect } = View.prototype;
   View.prototype.getBoundingClientRect = getViewBounds;
-  await act(async () => {
-    fireGestureHandler(gesture, [{ state: State.BEGAN }, { state: State.ACTIVE }, translation]);
-  });
+  try {
+    await act(async () => {
+      fireGestureHandler(gesture, [{ state: State.BEGAN }, { state: State.ACTIVE }, translation]);
+    });
+  } finally {
+    View.prototype.getBoundingClientRect = getBoundingClientRect;
+  }
 }
