@@ -1,4 +1,5 @@
 import isEqual from "lodash/isEqual";
+import noop from "lodash/noop";
 
 import { createId } from "@/src/utils/createId";
 
@@ -25,12 +26,10 @@ export function writeSettings(changes: Partial<Settings>): Promise<Settings> {
 /** Reads the settings, and stores them with a new `installId` if they are missing or corrupt. */
 export async function loadSettings(): Promise<Settings> {
   const { value: settings, isValid } = parseSettings(await readJson(storageKeys.settings));
-  if (!isValid) {
-    // A full disk must not prevent the launch. The next launch repeats both writes.
-    await Promise.allSettled([
-      writeJson(storageKeys.schemaVersion, SCHEMA_VERSION),
-      writeSettings(settings),
-    ]);
-  }
-  return settings;
+  if (isValid) return settings;
+
+  // A full disk must not prevent the launch. The next launch repeats both writes.
+  await writeJson(storageKeys.schemaVersion, SCHEMA_VERSION).catch(noop);
+  // `updateJson` reads again, so that one failed read does not replace valid settings.
+  return updateJson(storageKeys.settings, parseSettings, (stored) => stored).catch(() => settings);
 }

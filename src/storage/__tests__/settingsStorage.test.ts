@@ -1,4 +1,4 @@
-import { device, readStoredJson, storeJson } from "@/dev/testing/fakeDevice";
+import { device, fakeAsyncStorage, readStoredJson, storeJson } from "@/dev/testing/fakeDevice";
 import { loadSettings, writeSettings } from "@/src/storage/settingsStorage";
 
 test("the first launch has Wi-Fi only and statistics on, and a version 4 installId", async () => {
@@ -10,7 +10,20 @@ test("the first launch has Wi-Fi only and statistics on, and a version 4 install
     language: "system",
     installId: expect.stringMatching(/^\w{8}-\w{4}-4\w{3}-\w{4}-\w{12}$/),
   });
+});
+
+test("the first launch stores schemaVersion", async () => {
+  await loadSettings();
+
   expect(readStoredJson("schemaVersion")).toBe(1);
+});
+
+test("one failed read does not reset valid settings", async () => {
+  const expectedSettings = await writeSettings({ wifiOnly: false, language: "de" });
+  jest.spyOn(fakeAsyncStorage, "getItem").mockRejectedValueOnce(new Error("Failed to read"));
+
+  expect(await loadSettings()).toEqual(expectedSettings);
+  expect(readStoredJson("settings")).toEqual(expectedSettings);
 });
 
 test("the installId is the same at the next launch", async () => {
