@@ -2,7 +2,13 @@ import { waitFor } from "@testing-library/react-native";
 
 import { device, readStoredJson } from "@/dev/testing/fakeDevice";
 import { createMediaUrl } from "@/dev/testing/fixtureCourse";
-import { LARGE_VOLUME, SMALL_VOLUME, startDownloads, VIDEO } from "@/dev/testing/testDownloads";
+import {
+  LARGE_VOLUME,
+  OTHER_SMALL_VOLUME,
+  SMALL_VOLUME,
+  startDownloads,
+  VIDEO,
+} from "@/dev/testing/testDownloads";
 
 test("resolves a URL to the server before its download and to the local file after it", async () => {
   const { mediaLibrary, server, completeDownload } = await startDownloads();
@@ -182,6 +188,34 @@ describe("a restart", () => {
   );
 });
 
+describe("after a restart with a corrupt request list", () => {
+  async function restartWithCorruptList() {
+    const killed = await startDownloads();
+    await killed.completeDownload(SMALL_VOLUME);
+    await killed.completeDownload(VIDEO);
+    device.storage.set("downloadRequests", "{corrupt");
+    return killed.killAndRestart();
+  }
+
+  test("addRequest keeps the downloaded volume and track", async () => {
+    const downloads = await restartWithCorruptList();
+
+    await downloads.completeDownload(OTHER_SMALL_VOLUME);
+
+    expect(downloads.listFileNames()).toHaveLength(10);
+    expect(readStoredJson("downloadRequests")).toEqual([VIDEO, SMALL_VOLUME, OTHER_SMALL_VOLUME]);
+  });
+
+  test("removeRequest deletes only the files of its request", async () => {
+    const downloads = await restartWithCorruptList();
+
+    await downloads.queue.removeRequest(SMALL_VOLUME);
+
+    expect(downloads.listFileNames()).toEqual(["video-1.mp4", "video-1.vtt"]);
+    expect(readStoredJson("downloadRequests")).toEqual([VIDEO]);
+  });
+});
+
 describe("a content update of a downloaded volume", () => {
   async function publishWordChange(changes) {
     const downloads = await startDownloads();
@@ -200,6 +234,12 @@ describe("a content update of a downloaded volume", () => {
 
     expect(downloads.transferredPaths).toEqual(["/manifest.json", "/volumes/a1-2/content.json"]);
     expect(downloads.listAttempts()).toHaveLength(4);
+  });
+
+  test("that replaces one clip does not call onComplete again", async () => {
+    const { onComplete } = await publishWordChange({ audioUrl: "media/alarm.0000aaaa.m4a" });
+
+    expect(onComplete).toHaveBeenCalledTimes(1);
   });
 
   test("that replaces one clip downloads exactly that clip and deletes the old one", async () => {
