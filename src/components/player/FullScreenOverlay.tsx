@@ -35,12 +35,14 @@ export function FullScreenOverlay({
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <StatusBar hidden />
-      <Pressable
-        role="button"
-        aria-label={t(isControlBarRequested ? "player.hideControls" : "player.showControls")}
-        style={StyleSheet.absoluteFill}
-        onPress={() => setIsControlBarRequested(!isControlBarRequested)}
-      />
+      {isPlaying && (
+        <Pressable
+          role="button"
+          aria-label={t(isControlBarRequested ? "player.hideControls" : "player.showControls")}
+          style={StyleSheet.absoluteFill}
+          onPress={() => setIsControlBarRequested(!isControlBarRequested)}
+        />
+      )}
       <IconButton
         icon="exitFullScreen"
         label={t("player.exitFullScreen")}

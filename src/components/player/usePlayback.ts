@@ -24,8 +24,15 @@ export function usePlayback({ adapter, durationSec, playedEvent, onFailure }: Op
   const hasFailed = useObservable(playback.state, ({ status }) => status === "failed");
   const handleFailure = useEffectEvent(onFailure);
 
+  useEffect(() => {
+    const unsubscribe = playback.state.subscribe(() => {
+      if (playback.state.getValue().status !== "playing") return;
+      unsubscribe();
+      trackEvent(playedEvent);
+    });
+    return unsubscribe;
+  }, [playback, playedEvent, trackEvent]);
   useEffect(() => playback.start(), [playback]);
-  useEffect(() => trackEvent(playedEvent), [playedEvent, trackEvent]);
   useEffect(() => {
     if (hasFailed) handleFailure();
   }, [hasFailed]);

@@ -30,13 +30,17 @@ export function createPlayback(player: PlayerAdapter, durationSec: number): Play
   const state = createObservable<PlaybackState>({ status: "loading", positionSec: 0 });
   let stallTimer: ReturnType<typeof setTimeout> | undefined;
 
+  function cancelStallTimer(): void {
+    clearTimeout(stallTimer);
+    stallTimer = undefined;
+  }
+
   function updateState(changes: Partial<PlaybackState>): void {
     state.setValue({ ...state.getValue(), ...changes });
     if (state.getValue().status === "loading") {
       stallTimer ??= setTimeout(() => updateState({ status: "failed" }), STALL_TIMEOUT_MS);
     } else {
-      clearTimeout(stallTimer);
-      stallTimer = undefined;
+      cancelStallTimer();
     }
   }
 
@@ -73,7 +77,7 @@ export function createPlayback(player: PlayerAdapter, durationSec: number): Play
     void play();
     return () => {
       unsubscribe();
-      clearTimeout(stallTimer);
+      cancelStallTimer();
     };
   }
 

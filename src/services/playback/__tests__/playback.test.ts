@@ -6,13 +6,19 @@ function startPlayback(overrides = {}) {
     play: jest.fn(),
     pause: jest.fn(),
     seekTo: jest.fn(),
-    subscribe: jest.fn(),
+    subscribe: jest.fn(() => jest.fn()),
     ...overrides,
   };
   const playback = createPlayback(player, 30);
-  playback.start();
+  const stopPlayback = playback.start();
   const [[reportChange]] = player.subscribe.mock.calls;
-  return { player, playback, reportChange, getStatus: () => playback.state.getValue().status };
+  return {
+    player,
+    playback,
+    stopPlayback,
+    reportChange,
+    getStatus: () => playback.state.getValue().status,
+  };
 }
 
 beforeEach(() => startFakeClock());
@@ -23,6 +29,16 @@ test("fails after 15 seconds of buffering, although the player keeps reporting i
   jest.advanceTimersByTime(10_000);
   reportChange({ status: "loading" });
   jest.advanceTimersByTime(5_000);
+
+  expect(getStatus()).toBe("failed");
+});
+
+test("fails after 15 seconds of buffering that follow a second start", () => {
+  const { playback, stopPlayback, getStatus } = startPlayback();
+  stopPlayback();
+
+  playback.start();
+  jest.advanceTimersByTime(15_000);
 
   expect(getStatus()).toBe("failed");
 });
