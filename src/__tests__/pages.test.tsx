@@ -1,17 +1,35 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { selectionAsync } from "expo-haptics";
+import { Image } from "expo-image";
+import { Dimensions } from "react-native";
 
 import { device } from "@/dev/testing/fakeDevice";
 import { listPlayingPlayers } from "@/dev/testing/fakePlayers";
+import { createMediaUrl } from "@/dev/testing/fixtureCourse";
 import { launchApp } from "@/dev/testing/testApp";
+import { startTestRuntime } from "@/dev/testing/testRuntime";
 import {
   findPlayingPlayer,
   listControlLabels,
   openPage,
   openTab,
+  pressAndroidBack,
   pressControl,
   setAppState,
   typePageNumber,
 } from "@/dev/testing/userActions";
+import { PageRow } from "@/src/components/book/PageRow";
+import { ShortcutCard } from "@/src/components/book/ShortcutCard";
+import { VolumeGrid } from "@/src/components/book/VolumeGrid";
+import { PageHubHeader } from "@/src/components/page/PageHubHeader";
+import { ModuleStatistics } from "@/src/components/progress/ModuleStatistics";
+import { Grid } from "@/src/components/ui/Grid";
+import { Icon } from "@/src/components/ui/Icon";
+import { Picture } from "@/src/components/ui/Picture";
+import { FavouriteButton } from "@/src/components/words/FavouriteButton";
+import { locatePage } from "@/src/data/catalog";
+
+jest.mock("expo-haptics");
 
 describe("page entry", () => {
   async function openPageEntry() {
@@ -38,6 +56,24 @@ describe("page entry", () => {
     expect(listControlLabels(/^Open page/)).toEqual(["Open page 8", "Open page 10"]);
   });
 
+  test("closes on Android Back", async () => {
+    await openPageEntry();
+    await screen.findByText("Which page?");
+
+    pressAndroidBack();
+
+    expect(screen.queryByText("Which page?")).toBeNull();
+  });
+
+  test("opens a page on a full disk without a save error", async () => {
+    await launchApp();
+    device.failingWritePattern = /settings/;
+
+    await openPage(4);
+
+    expect(screen.queryByText(/^That couldn’t be saved/)).toBeNull();
+  });
+
   test("starts a new number after an error", async () => {
     await openPageEntry();
     await typePageNumber(88);
@@ -57,14 +93,54 @@ describe("Page Hub", () => {
     expect(screen.getByRole("button", { name: /^Videos, 0/ })).toBeDisabled();
   });
 
-  test("skips a page without content on the way to the next page", async () => {
-    await launchApp();
-    await openPage(8);
+  test.each([
+    [8, /^Next page/, "Page 10"],
+    [10, /^Previous page/, "Page 8"],
+  ])(
+    "on page %i, %s skips the page without content",
+    async (pageNumber, linkName, expectedTitle) => {
+      await launchApp();
+      await openPage(pageNumber);
 
-    await pressControl(/^Next page/);
+      await pressControl(linkName);
 
-    expect(screen.getByRole("heading", { name: "Page 10" })).toBeOnTheScreen();
+      expect(screen.getByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
+    },
+  );
+});
+
+describe.each([
+  { fontScale: 1, pictureCount: 1, columnCount: 4 },
+  { fontScale: 2, pictureCount: 0, columnCount: 2 },
+])("at fontScale $fontScale", ({ fontScale, pictureCount, columnCount }) => {
+  const window = Dimensions.get("window");
+  beforeAll(() => Dimensions.set({ window: { ...window, fontScale } }));
+  afterAll(() => Dimensions.set({ window }));
+
+  test(`the picture count of Page Hub's header is ${pictureCount}`, async () => {
+    const { catalog, wrapper } = await startTestRuntime();
+
+    render(<PageHubHeader location={locatePage(catalog, "a1-1-p4")} />, { wrapper });
+
+    expect(screen.UNSAFE_queryAllByType(Picture)).toHaveLength(pictureCount);
   });
+
+  test(`a module's statistics have ${columnCount} columns`, async () => {
+    const { wrapper } = await startTestRuntime();
+
+    render(<ModuleStatistics moduleId="a1-1-m1" />, { wrapper });
+
+    expect(screen.UNSAFE_getByType(Grid).props.columnCount).toBe(columnCount);
+  });
+});
+
+test("a placeholder replaces a picture that fails to load", async () => {
+  const { wrapper } = await startTestRuntime();
+  render(<Picture url={createMediaUrl("ball", "webp")} />, { wrapper });
+
+  fireEvent(screen.UNSAFE_getByType(Image), "error");
+
+  expect(screen.UNSAFE_getByType(Icon).props.name).toBe("picture");
 });
 
 describe("Book", () => {
@@ -79,6 +155,26 @@ describe("Book", () => {
       "Lektion 4, Page 4, 1 video, 2 listening exercises, 3 words",
       "Lektion 5, Page 5, 1 listening exercise, 1 word",
     ]);
+  });
+
+  test("gives a control the German language only if its title is German", async () => {
+    const { catalog, wrapper } = await startTestRuntime();
+    const location = locatePage(catalog, "a1-1-p4");
+
+    render(
+      <>
+        <ShortcutCard heading="Last opened" title="Lektion 4" location={location} />
+        <VolumeGrid />
+        <PageRow page={location.page} />
+        <PageRow page={{ ...location.page, title: undefined }} />
+      </>,
+      { wrapper },
+    );
+
+    const languages = [/^Last opened/, /^A1.1, Hallo!/, /^Lektion 4, /, /^Page 4/].map(
+      (name) => screen.getByRole("button", { name }).props.accessibilityLanguage,
+    );
+    expect(languages).toEqual(["de-DE", "de-DE", "de-DE", undefined]);
   });
 
   test("leads to the last opened page after a relaunch", async () => {
@@ -149,6 +245,16 @@ describe("Words", () => {
     await pressControl(/^Words/);
 
     expect(screen.getByRole("checkbox", { name: "Favourite: die Schere" })).toBeChecked();
+  });
+
+  test("marking a favourite gives haptic feedback", async () => {
+    const { catalog, wrapper } = await startTestRuntime();
+    render(<FavouriteButton word={catalog.wordsById.get("scissors")} />, { wrapper });
+
+    await pressControl("Favourite: die Schere", "checkbox");
+
+    await screen.findByRole("checkbox", { checked: true });
+    expect(selectionAsync).toHaveBeenCalledTimes(1);
   });
 
   test("reports a favourite that cannot be stored and leaves it unmarked", async () => {

@@ -24,7 +24,7 @@ export function useCatalogUpdate(
     },
     // Mutations of one scope run in series.
     scope: { id: "catalogUpdate" },
-    meta: { hasOwnErrorMessage: true },
+    meta: { isErrorToastSuppressed: true },
   });
 }
 

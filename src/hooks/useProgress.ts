@@ -16,7 +16,7 @@ export function useSaveResult(result: Result): { hasFailed: boolean; retrySave()
   const { mutate, isError } = useMutation({
     mutationFn: saveResult,
     onSuccess: () => queryClient.invalidateQueries(progressQuery),
-    meta: { hasOwnErrorMessage: true },
+    meta: { isErrorToastSuppressed: true },
   });
   useEffect(() => mutate(result), [mutate, result]);
   return { hasFailed: isError, retrySave: () => mutate(result) };

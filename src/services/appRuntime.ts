@@ -20,7 +20,7 @@ export type AppRuntime = AppServices & {
   downloadQueue: DownloadQueue;
   clipPlayer: ClipPlayer;
   frameScanner: FrameScanner;
-  /** Set when a mutation fails whose screen shows no error of its own. */
+  /** Set when a mutation fails, unless its `meta` has `isErrorToastSuppressed`. */
   hasSaveError: WritableObservable<boolean>;
   trackEvent(event: AnalyticsEvent["event"]): void;
 };
@@ -29,7 +29,7 @@ function createQueryClient(onSaveError: () => void): QueryClient {
   return new QueryClient({
     mutationCache: new MutationCache({
       onError: (_error, _variables, _context, mutation) => {
-        if (!mutation.meta?.hasOwnErrorMessage) onSaveError();
+        if (!mutation.meta?.isErrorToastSuppressed) onSaveError();
       },
     }),
     defaultOptions: {

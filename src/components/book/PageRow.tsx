@@ -8,7 +8,7 @@ import { Icon } from "@/src/components/ui/Icon";
 import { PressableRow } from "@/src/components/ui/ListRow";
 import type { Page } from "@/src/data/contentSchemas";
 import { usePalette } from "@/src/hooks/usePalette";
-import { useUpdateSettings } from "@/src/hooks/useSettings";
+import { useRememberLocation } from "@/src/hooks/useSettings";
 import { colors } from "@/src/theme/colors";
 import { spacing } from "@/src/theme/metrics";
 import { joinLabels } from "@/src/utils/text";
@@ -17,7 +17,7 @@ export function PageRow({ page }: { page: Page }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const palette = usePalette();
-  const updateSettings = useUpdateSettings();
+  const rememberLocation = useRememberLocation();
   const pageName = t("common.page", { number: page.number });
   const mediaCounts = [
     { kind: "video" as const, count: page.videoIds.length },
@@ -27,7 +27,7 @@ export function PageRow({ page }: { page: Page }): ReactNode {
   const countLabels = mediaCounts.map(({ kind, count }) => t(`common.${kind}Count`, { count }));
 
   function handlePress(): void {
-    updateSettings({ lastVolumeId: page.volumeId });
+    rememberLocation({ lastVolumeId: page.volumeId });
     navigation.navigate("PageHub", { pageId: page.id });
   }
 
@@ -35,7 +35,7 @@ export function PageRow({ page }: { page: Page }): ReactNode {
     <PressableRow
       title={page.title ?? pageName}
       titleVariant="bodyBold"
-      isTitleGerman
+      isTitleGerman={Boolean(page.title)}
       detailLabel={joinLabels([pageName, ...countLabels])}
       leading={
         <AppText variant="rowTitle" color={palette.dark} isCentered style={styles.number}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { Caption } from "@/src/components/ui/AppText";
+import { Caption, GERMAN_LANGUAGE_TAG } from "@/src/components/ui/AppText";
 import { Card } from "@/src/components/ui/Card";
 import { FlatPressable } from "@/src/components/ui/FlatPressable";
 import { Chevron, ListRow } from "@/src/components/ui/ListRow";
@@ -25,7 +25,11 @@ export function ShortcutCard({ heading, title, detail, location, onPress }: Prop
   const subtitle = joinDetails([volume.code, detail]);
   return (
     <Card>
-      <FlatPressable label={joinLabels([heading, title, subtitle])} onPress={onPress}>
+      <FlatPressable
+        label={joinLabels([heading, title, subtitle])}
+        accessibilityLanguage={GERMAN_LANGUAGE_TAG}
+        onPress={onPress}
+      >
         <Caption variant="label" style={styles.heading}>
           {heading}
         </Caption>

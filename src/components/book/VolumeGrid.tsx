@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, Caption } from "@/src/components/ui/AppText";
+import { AppText, Caption, GERMAN_LANGUAGE_TAG } from "@/src/components/ui/AppText";
 import { FittedText } from "@/src/components/ui/FittedText";
 import { FlatPressable } from "@/src/components/ui/FlatPressable";
 import { Grid } from "@/src/components/ui/Grid";
@@ -35,6 +35,7 @@ function VolumeTile({ volume, onSelect }: Props & { volume: CatalogVolume }): Re
         moduleCount,
         isDownloaded && t("downloads.downloaded"),
       ])}
+      accessibilityLanguage={GERMAN_LANGUAGE_TAG}
       style={[styles.tile, { backgroundColor: light }]}
       onPress={() => onSelect(volume.id)}
     >

@@ -13,7 +13,7 @@ import { lookUpPage } from "@/src/domain/pages";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { PaletteContext } from "@/src/hooks/usePalette";
 import { useRuntime } from "@/src/hooks/useRuntime";
-import { useUpdateSettings } from "@/src/hooks/useSettings";
+import { useRememberLocation } from "@/src/hooks/useSettings";
 import { useVolumeSelection } from "@/src/hooks/useVolumeSelection";
 import { colors, volumePalettes } from "@/src/theme/colors";
 import { spacing } from "@/src/theme/metrics";
@@ -26,7 +26,7 @@ const MAX_DIGIT_COUNT = 3;
 export function PageEntrySheet({ navigation }: RootScreenProps<"PageEntry">): ReactNode {
   const { t } = useTranslation();
   const { trackEvent } = useRuntime();
-  const updateSettings = useUpdateSettings();
+  const rememberLocation = useRememberLocation();
   const [volume, selectVolume] = useVolumeSelection();
   const [digits, setDigits] = useState("");
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -47,7 +47,7 @@ export function PageEntrySheet({ navigation }: RootScreenProps<"PageEntry">): Re
   }
 
   function openPage(page: Page): void {
-    updateSettings({ lastVolumeId: page.volumeId });
+    rememberLocation({ lastVolumeId: page.volumeId });
     trackEvent("page_entered");
     navigation.replace("PageHub", { pageId: page.id });
   }

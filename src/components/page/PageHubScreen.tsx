@@ -8,7 +8,7 @@ import { Screen } from "@/src/components/ui/Screen";
 import { ScrollContent } from "@/src/components/ui/ScrollContent";
 import { locatePage } from "@/src/data/catalog";
 import { useCatalog } from "@/src/hooks/useCatalog";
-import { useUpdateSettings } from "@/src/hooks/useSettings";
+import { useRememberLocation } from "@/src/hooks/useSettings";
 import { volumePalettes } from "@/src/theme/colors";
 
 import { PageHubHeader } from "./PageHubHeader";
@@ -18,8 +18,8 @@ export function PageHubScreen({ route, navigation }: RootScreenProps<"PageHub">)
   const { pageId } = route.params;
   const { t } = useTranslation();
   const location = locatePage(useCatalog(), pageId);
-  const updateSettings = useUpdateSettings();
-  useEffect(() => updateSettings({ lastPageId: pageId }), [pageId, updateSettings]);
+  const rememberLocation = useRememberLocation();
+  useEffect(() => rememberLocation({ lastPageId: pageId }), [pageId, rememberLocation]);
 
   if (!location) return <MissingContentScreen />;
   const { page, volume, module } = location;

@@ -24,7 +24,7 @@ export function ScanScreen(): ReactNode {
     mutationFn: () => camera.requestPermission(),
     onSuccess: (response) => queryClient.setQueryData(PERMISSION_QUERY_KEY, response),
     onError: () => setHasCameraFailed(true),
-    meta: { hasOwnErrorMessage: true },
+    meta: { isErrorToastSuppressed: true },
   });
 
   function handleRetry(): void {

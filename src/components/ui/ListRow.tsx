@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE, spacing } from "@/src/theme/metrics";
 import type { TextVariant } from "@/src/theme/typography";
 import { joinLabels } from "@/src/utils/text";
 
-import { Caption } from "./AppText";
+import { Caption, GERMAN_LANGUAGE_TAG } from "./AppText";
 import { FittedText } from "./FittedText";
 import { type ControlProps, FlatPressable } from "./FlatPressable";
 import { Icon } from "./Icon";
@@ -59,6 +59,7 @@ export function PressableRow({ detailLabel, ...props }: PressableRowProps): Reac
   return (
     <FlatPressable
       label={joinLabels([props.title, props.subtitle, detailLabel])}
+      accessibilityLanguage={props.isTitleGerman ? GERMAN_LANGUAGE_TAG : undefined}
       role={props.role ?? "button"}
       aria-expanded={props["aria-expanded"]}
       aria-checked={props["aria-checked"]}
