@@ -1,4 +1,6 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { impactAsync } from "expo-haptics";
+import { Modal } from "react-native";
 
 import { storeJson } from "@/dev/testing/fakeDevice";
 import { removeCourseWord } from "@/dev/testing/fixtureCourse";
@@ -11,6 +13,7 @@ import {
 } from "@/dev/testing/practiceActions";
 import { buildFavourite, listStoredGameResults } from "@/dev/testing/practiceRecords";
 import { launchApp } from "@/dev/testing/testApp";
+import { startTestRuntime } from "@/dev/testing/testRuntime";
 import {
   findControl,
   findPlayingPlayer,
@@ -19,6 +22,9 @@ import {
   pressControl,
   setAppState,
 } from "@/dev/testing/userActions";
+import { FeedbackPanel } from "@/src/components/round/FeedbackPanel";
+
+jest.mock("expo-haptics");
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -36,35 +42,82 @@ test("acceptance 9: Retry mistakes after two misses plays exactly those two word
   expect(isPartial).toBe(true);
 });
 
-test("double taps count the first answer, store one result and start one next game", async () => {
-  await launchApp();
-  await startGame("Thema 4", "der die das");
+describe("a double tap", () => {
+  async function startOneRoundGame() {
+    await launchApp();
+    await startGame("Thema 4", "der die das");
+  }
 
-  await pressWithinOneFrame(["das", "der"]);
-  await pressWithinOneFrame(["Continue", "Continue"]);
-  await pressWithinOneFrame(["Next game", "Next game"]);
+  test("on two options counts the first answer", async () => {
+    await startOneRoundGame();
 
-  await findControl("Picture: ball");
-  expect(listStoredGameResults()).toMatchObject([{ correct: 0, total: 1 }]);
-  expect(screen.getByRole("heading", { name: "Find the picture" })).toBeOnTheScreen();
+    await pressWithinOneFrame(["das", "der"]);
+
+    expect(screen.getByRole("alert", { name: "Not quite" })).toBeOnTheScreen();
+  });
+
+  test("on the last Continue stores one result", async () => {
+    await startOneRoundGame();
+    await pressControl("das");
+
+    await pressWithinOneFrame(["Continue", "Continue"]);
+
+    await findControl("Next game");
+    expect(listStoredGameResults()).toMatchObject([{ correct: 0, total: 1 }]);
+  });
+
+  test("on Next game starts the next game and skips none", async () => {
+    await startOneRoundGame();
+    await answerRound("der");
+
+    await pressWithinOneFrame(["Next game", "Next game"]);
+
+    await findControl("Picture: ball");
+    expect(screen.getByRole("heading", { name: "Find the picture" })).toBeOnTheScreen();
+  });
 });
 
-test.each([
-  ["Close", () => pressControl("Close")],
-  ["Android Back", pressAndroidBack],
-])("%s asks before leaving a game, and leaving stores nothing", async (_, requestLeave) => {
-  await launchApp();
-  await startGame("Thema 1", "der die das");
-  await answerRound("der");
+describe("leaving a game", () => {
+  async function playFirstRound() {
+    await launchApp();
+    await startGame("Thema 1", "der die das");
+    await answerRound("der");
+  }
 
-  await requestLeave();
-  await pressControl("Keep playing");
-  expect(screen.getByRole("progressbar", { name: "Round 2 of 3" })).toBeOnTheScreen();
-  await requestLeave();
-  await pressControl("Leave");
+  test.each([
+    ["Close", () => pressControl("Close")],
+    ["Android Back", pressAndroidBack],
+  ])("with %s asks first and stores nothing", async (_, requestLeave) => {
+    await playFirstRound();
 
-  await screen.findByRole("heading", { name: "Thema 1" });
-  expect(listStoredGameResults()).toEqual([]);
+    await requestLeave();
+    await pressControl("Leave");
+
+    await screen.findByRole("heading", { name: "Thema 1" });
+    expect(listStoredGameResults()).toEqual([]);
+  });
+
+  test.each([
+    ["Keep playing", () => pressControl("Keep playing")],
+    // Android delivers Back to an open Modal, not to BackHandler.
+    ["Android Back", () => fireEvent(screen.UNSAFE_getByType(Modal), "requestClose")],
+  ])("is cancelled by %s in the dialog", async (_, cancelLeave) => {
+    await playFirstRound();
+    await pressControl("Close");
+
+    await cancelLeave();
+
+    expect(screen.queryByText("Leave")).toBeNull();
+    expect(screen.getByRole("progressbar", { name: "Round 2 of 3" })).toBeOnTheScreen();
+  });
+});
+
+test("an answer's feedback gives one light haptic impact", async () => {
+  const { wrapper } = await startTestRuntime();
+
+  render(<FeedbackPanel isCorrect answer="der Ball" />, { wrapper });
+
+  expect(impactAsync.mock.calls).toEqual([["light"]]);
 });
 
 test("requests the second round's picture during the first round", async () => {

@@ -1,12 +1,13 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { renderHook, screen, waitFor } from "@testing-library/react-native";
 import uniq from "lodash/uniq";
 
 import { device, readStoredJson } from "@/dev/testing/fakeDevice";
 import { createFixtureCourse } from "@/dev/testing/fixtureCourse";
-import { answerRound, pressControls, pressItem } from "@/dev/testing/practiceActions";
+import { answerRound, openGameGrid, pressControls, pressItem } from "@/dev/testing/practiceActions";
 import { recordRequests } from "@/dev/testing/requestRecorder";
 import { downloadVolume, openSettings } from "@/dev/testing/settingsActions";
 import { installApp, launchApp } from "@/dev/testing/testApp";
+import { startTestRuntime } from "@/dev/testing/testRuntime";
 import {
   findControl,
   findPlayingPlayer,
@@ -14,6 +15,7 @@ import {
   openTab,
   pressControl,
 } from "@/dev/testing/userActions";
+import { useUpdateSettings } from "@/src/hooks/useSettings";
 
 const STATISTICS_SWITCH = /^Anonymous usage statistics/;
 
@@ -26,7 +28,7 @@ function createShortCourse() {
 }
 
 /** Starts on Scan and ends on Settings. */
-async function visitEveryFeature(app) {
+async function triggerEveryEvent(app) {
   app.holdPages("a1-1-p4");
   await pressItem("Video");
   app.holdPages();
@@ -52,6 +54,25 @@ async function visitEveryFeature(app) {
   await downloadVolume("A1.2");
 }
 
+/** Visits the screens that `triggerEveryEvent` omits. None sends an event. Starts on Settings. */
+async function visitRemainingScreens() {
+  await pressControls(["About Buchfink", "Licences", "Back", "Back", "Back"]);
+  await openTab("Book");
+  await pressControls([/^A1.1, Hallo!/, /^Thema 1/]);
+
+  await openGameGrid("Thema 2");
+  for (const [gameName, optionName] of [
+    ["Find the picture", /^Picture: /],
+    ["Find the word", /^(der|die|das) \w+$/],
+    ["Listen carefully", /^Picture: /],
+    ["Memory", /^Card 1, /],
+    ["Letters", /^\w$/],
+  ]) {
+    await pressItem(gameName);
+    await pressControls([optionName, "Close", "Leave"]);
+  }
+}
+
 function listEventNames(server) {
   return server.events.map(({ event }) => event);
 }
@@ -61,8 +82,9 @@ test("every request goes to the content server, and an event has only installId 
 
   const { httpRequests, imageUrls, usedGlobalNames } = await recordRequests(async () => {
     await app.launch();
-    await visitEveryFeature(app);
+    await triggerEveryEvent(app);
     await waitFor(() => expect(listEventNames(app.server)).toContain("volume_downloaded"));
+    await visitRemainingScreens();
   });
 
   const listOrigins = (urls) => uniq(urls.map((url) => new URL(url).origin));
@@ -93,7 +115,7 @@ test("no event is sent once statistics are off, also after a relaunch", async ()
     await pressControl(STATISTICS_SWITCH, "switch");
     await pressControl("Back");
     await openTab("Scan");
-    await visitEveryFeature(app);
+    await triggerEveryEvent(app);
     await app.relaunch();
     await openSettings();
   });
@@ -102,18 +124,33 @@ test("no event is sent once statistics are off, also after a relaunch", async ()
   expect(await findControl(STATISTICS_SWITCH, "switch")).not.toBeChecked();
 });
 
-test("statistics switched off on a full disk stop at once and are stored by the next write", async () => {
-  const { server } = await launchApp();
-  await openSettings();
-  device.failingWritePattern = /settings/;
-  await pressControl(STATISTICS_SWITCH, "switch");
-  await screen.findByText(/^That couldn’t be saved/);
-  await downloadVolume("A1.2");
+describe("statistics switched off on a full disk", () => {
+  async function switchStatisticsOff() {
+    const { server, runtime, wrapper } = await startTestRuntime();
+    const { result } = renderHook(useUpdateSettings, { wrapper });
+    device.failingWritePattern = /settings/;
+    result.current({ analyticsOn: false });
+    await waitFor(() => expect(runtime.hasSaveError.getValue()).toBe(true));
+    return { server, runtime, updateSettings: result.current };
+  }
 
-  device.failingWritePattern = null;
-  await pressControl("Download on Wi-Fi only", "switch");
+  test("stop at once", async () => {
+    const { server, runtime } = await switchStatisticsOff();
 
-  await waitFor(() => expect(readStoredJson("settings").wifiOnly).toBe(false));
-  expect(readStoredJson("settings").analyticsOn).toBe(false);
-  expect(listEventNames(server)).toEqual(["app_opened"]);
+    runtime.trackEvent("page_entered");
+    await runtime.contentApi.fetchManifest();
+
+    expect(server.requests.map(({ path }) => path)).toEqual(["/manifest.json"]);
+  });
+
+  test("are stored as off by the next write", async () => {
+    const { updateSettings } = await switchStatisticsOff();
+    device.failingWritePattern = null;
+
+    updateSettings({ wifiOnly: false });
+
+    await waitFor(() =>
+      expect(readStoredJson("settings")).toMatchObject({ wifiOnly: false, analyticsOn: false }),
+    );
+  });
 });

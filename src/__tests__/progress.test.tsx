@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 
 import { startFakeClock } from "@/dev/testing/fakeClock";
 import { device, readStoredJson, storeJson } from "@/dev/testing/fakeDevice";
-import { removeCourseWord } from "@/dev/testing/fixtureCourse";
+import { createFixtureCourse, removeCourseWord } from "@/dev/testing/fixtureCourse";
 import { answerRound, pressItem, startGame } from "@/dev/testing/practiceActions";
 import {
   buildFavourite,
@@ -12,7 +12,15 @@ import {
   listStoredGameResults,
 } from "@/dev/testing/practiceRecords";
 import { launchApp } from "@/dev/testing/testApp";
+import { startTestRuntime } from "@/dev/testing/testRuntime";
 import { findControl, listControlLabels, openTab, pressControl } from "@/dev/testing/userActions";
+import { OtherAttemptsScreen } from "@/src/components/progress/OtherAttemptsScreen";
+import { UnitProgressScreen } from "@/src/components/progress/UnitProgressScreen";
+import { listPracticeUnits } from "@/src/domain/reviewBlocks";
+
+const REVIEW_SCOPE = listPracticeUnits(createFixtureCourse().volumes[0].content.modules).find(
+  ({ type }) => type === "review",
+);
 
 function storeFirstModuleProgress() {
   storeJson("favourites", ["scissors", "ruler"].map(buildFavourite));
@@ -96,6 +104,26 @@ describe("deleting", () => {
     expect(readStoredJson("quizResults")).toMatchObject([{ mode: "normal" }]);
   });
 
+  test.each([
+    ["a review", UnitProgressScreen, { scope: REVIEW_SCOPE }, "page"],
+    ["Other practice", OtherAttemptsScreen, undefined, "review"],
+  ])(
+    "an attempt of %s leaves the other scope's attempt",
+    async (_, AttemptsScreen, params, expectedScopeType) => {
+      storeJson(GAME_RESULTS_KEY, [
+        buildGameResult({ scopeType: "review", scopeId: REVIEW_SCOPE.id }),
+        buildGameResult({ scopeType: "page", scopeId: "a1-1-p4" }),
+      ]);
+      const { wrapper } = await startTestRuntime();
+      render(<AttemptsScreen route={{ params }} />, { wrapper });
+
+      await pressControl(/^Delete attempt/);
+
+      await waitFor(() => expect(listControlLabels(/^Delete attempt/)).toEqual([]));
+      expect(listStoredGameResults()).toMatchObject([{ scopeType: expectedScopeType }]);
+    },
+  );
+
   test("a favourite removes it at once and leaves the other one", async () => {
     await openFirstModule();
 
@@ -106,15 +134,25 @@ describe("deleting", () => {
   });
 });
 
-test("acceptance 11: Reset progress shows the empty state once it is confirmed", async () => {
+async function requestReset() {
   storeFirstModuleProgress();
   await launchApp();
   await openTab("Progress");
   await pressControl("Reset progress");
   await screen.findByText("All your favourites and results will be deleted. Your downloads stay.");
+}
+
+test("cancelling Reset progress keeps the results", async () => {
+  await requestReset();
+
   await pressControl("Cancel");
-  await pressControl("Reset progress");
+
+  await findStatistic("Best game, 8/10");
   expect(listStoredGameResults()).toHaveLength(1);
+});
+
+test("acceptance 11: Reset progress shows the empty state once it is confirmed", async () => {
+  await requestReset();
 
   await pressControl("Reset");
 

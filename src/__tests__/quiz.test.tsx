@@ -10,7 +10,12 @@ import {
   pressControls,
 } from "@/dev/testing/practiceActions";
 import { launchApp } from "@/dev/testing/testApp";
-import { findControl, findPlayingPlayer, pressControl } from "@/dev/testing/userActions";
+import {
+  findControl,
+  findPlayingPlayer,
+  pressAndroidBack,
+  pressControl,
+} from "@/dev/testing/userActions";
 
 const CHOICE_QUESTION_ID = "question-1";
 const BUILD_QUESTION_ID = "question-2";
@@ -150,4 +155,13 @@ describe("in Hard mode", () => {
     await screen.findByText("1 of 1 correct");
     expect(readStoredJson("quizResults")).toMatchObject([{ mode: "normal" }]);
   });
+});
+
+test("Android Back asks before leaving a quiz", async () => {
+  await launchApp();
+  await startQuiz("Normal");
+
+  pressAndroidBack();
+
+  expect(await findControl("Leave")).toBeOnTheScreen();
 });

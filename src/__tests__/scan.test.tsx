@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { renderHook, screen, waitFor } from "@testing-library/react-native";
+import { StatusBar } from "expo-status-bar";
 import { Vibration } from "react-native";
 
-import { startFakeClock } from "@/dev/testing/fakeClock";
+import { advanceClock, startFakeClock } from "@/dev/testing/fakeClock";
 import { storeJson } from "@/dev/testing/fakeDevice";
 import { installApp, launchApp } from "@/dev/testing/testApp";
 import {
@@ -11,10 +12,7 @@ import {
   pressControl,
   setAppState,
 } from "@/dev/testing/userActions";
-
-function advanceClock(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
+import { useScanTimeouts } from "@/src/components/scan/useScanTimeouts";
 
 async function launchWithFakeClock() {
   startFakeClock({ advanceTimers: true });
@@ -93,7 +91,40 @@ test("remembers the chosen volume after a relaunch", async () => {
   expect(await screen.findByRole("button", { name: "Book to scan: A1.2" })).toBeOnTheScreen();
 });
 
+test("the torch switch turns the camera's torch on", async () => {
+  const { services } = await launchApp();
+
+  await pressControl("Torch", "switch");
+
+  expect(screen.UNSAFE_getByType(services.camera.Preview).props.isTorchOn).toBe(true);
+});
+
+test("the status bar is light over the camera and dark on another tab", async () => {
+  await launchApp();
+  await screen.findByTestId("camera-preview");
+  const listStyles = () => screen.UNSAFE_getAllByType(StatusBar).map(({ props }) => props.style);
+  expect(listStyles()).toEqual(["dark", "light"]);
+
+  await openTab("Book");
+
+  expect(listStyles()).toEqual(["dark"]);
+});
+
 describe("without a match", () => {
+  test.each([
+    [7_999, "scanning"],
+    [8_000, "hint"],
+    [59_999, "hint"],
+    [60_000, "paused"],
+  ])("the phase after %i ms is %s", async (durationMs, expectedPhase) => {
+    startFakeClock();
+    const { result } = renderHook(() => useScanTimeouts(true, ""));
+
+    await advanceClock(durationMs);
+
+    expect(result.current.phase).toBe(expectedPhase);
+  });
+
   test("shows the hint after 8 seconds", async () => {
     await launchWithFakeClock();
 

@@ -1,12 +1,18 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 
+import licenses from "@/assets/licenses.json";
+import { advanceClock, startFakeClock } from "@/dev/testing/fakeClock";
 import { device, readStoredJson, storeJson } from "@/dev/testing/fakeDevice";
 import { pressControls } from "@/dev/testing/practiceActions";
 import { buildFavourite } from "@/dev/testing/practiceRecords";
+import { trackUpdates } from "@/dev/testing/renderTracker";
 import { downloadVolume, openSettings } from "@/dev/testing/settingsActions";
 import { launchApp } from "@/dev/testing/testApp";
+import { startTestRuntime } from "@/dev/testing/testRuntime";
 import { findControl, listTabLabels, pressControl } from "@/dev/testing/userActions";
 import { DownloadRow } from "@/src/components/downloads/DownloadRow";
+import { AboutScreen } from "@/src/components/settings/AboutScreen";
+import { LicensesScreen } from "@/src/components/settings/LicensesScreen";
 
 async function launchToSettings() {
   const app = await launchApp();
@@ -49,18 +55,12 @@ describe("a volume's download", () => {
 
   test("re-renders only its own row as bytes arrive", async () => {
     const { downloadFile } = await launchWithStalledDownload();
-    const listElements = (root) => root.findAll(() => true);
-    const propsByElement = new Map(
-      listElements(screen.root).map((element) => [element, element.props]),
-    );
+    const countUpdated = trackUpdates();
 
     downloadFile.mock.lastCall[0].onProgress(2_000);
     await screen.findByText("5 kB of 8 kB");
 
-    // A component that renders passes new props objects to its children.
     const row = screen.UNSAFE_getAllByType(DownloadRow)[1];
-    const countUpdated = (root) =>
-      listElements(root).filter((element) => element.props !== propsByElement.get(element)).length;
     expect(countUpdated(row)).toBeGreaterThan(0);
     expect(countUpdated(screen.root)).toBe(countUpdated(row));
   });
@@ -91,12 +91,18 @@ describe("a volume's download", () => {
   });
 
   test("offers Retry after the third failed retry", async () => {
-    const { server } = await launchToSettings();
-    server.setFault({ type: "status", statusCode: 500, pathPattern: /m4a$/, requestCount: 4 });
-    await pressControl("Download A1.2");
-    await screen.findByText("The download didn’t finish", {}, { interval: 250 });
+    const { services } = await launchToSettings();
+    const downloadButton = await findControl("Download A1.2");
+    const downloadFile = jest.spyOn(services.fileStore, "downloadFile");
+    downloadFile.mockRejectedValue(new Error("Connection reset"));
+    startFakeClock();
+    fireEvent.press(downloadButton);
+    await advanceClock(7_000);
+    jest.useRealTimers();
+    await screen.findByText("The download didn’t finish");
     expect(screen.queryByRole("progressbar")).toBeNull();
 
+    downloadFile.mockRestore();
     await pressControl("Retry download of A1.2");
 
     expect(await screen.findByText("Downloaded · 8 kB")).toBeOnTheScreen();
@@ -116,19 +122,52 @@ test("Delete downloaded media removes every file and keeps the favourites", asyn
   expect(readStoredJson("favourites")).toHaveLength(1);
 });
 
-test("the content version button reports a failed check, no change and an update", async () => {
+test.each([
+  [
+    "a failed check",
+    1,
+    { type: "captivePortal" },
+    "Content version 1, Couldn’t check. Tap to try again.",
+  ],
+  ["no change", 1, null, "Content version 1, Your books are up to date"],
+  ["an update", 2, null, "Content version 2, New content has arrived"],
+])("the content version button reports %s", async (_, version, fault, expectedLabel) => {
   const { server, publishVersion } = await launchToSettings();
-  server.setFault({ type: "captivePortal" });
+  server.setFault(fault);
+  publishVersion(version);
+
   await pressControl("Content version 1, Tap to check for new content");
-  await screen.findByText("Couldn’t check. Tap to try again.");
 
-  server.setFault(null);
-  await pressControl(/^Content version 1/);
-  await screen.findByText("Your books are up to date");
+  expect(await findControl(expectedLabel)).toBeOnTheScreen();
+});
 
-  publishVersion(2);
-  await pressControl(/^Content version 1/);
-  expect(await findControl("Content version 2, New content has arrived")).toBeOnTheScreen();
+describe("About", () => {
+  test.each([
+    [
+      "states what stays on the device",
+      [/None is saved or sent/, /on this device only/, /our own server only/],
+    ],
+    [
+      "credits the texts, voice, pictures and font",
+      [/model-written/, /SVOX Pico/, /Noto Emoji/, /^Nunito/],
+    ],
+  ])("%s", async (_, expectedTexts) => {
+    const { wrapper } = await startTestRuntime();
+
+    render(<AboutScreen />, { wrapper });
+
+    for (const text of expectedTexts) expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test("shows a package's license text on a tap", async () => {
+    const { wrapper } = await startTestRuntime();
+    const [{ name, license, text }] = licenses;
+    render(<LicensesScreen />, { wrapper });
+
+    await pressControl(`${name}, ${license}`);
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  });
 });
 
 describe("the language", () => {

@@ -24,16 +24,13 @@ export type ContentApi = {
   postEvent(event: AnalyticsEvent): Promise<void>;
 };
 
-export function createContentApi(
-  baseUrl: string,
-  timeoutMs: number = REQUEST_TIMEOUT_MS,
-): ContentApi {
+export function createContentApi(baseUrl: string): ContentApi {
   const client = axios.create({ baseURL: baseUrl, withCredentials: false });
 
   // The `timeout` option of axios is an idle timeout on iOS, so a slow body could outlast it.
   async function sendRequest<Body>(config: AxiosRequestConfig): Promise<AxiosResponse<Body>> {
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
       return await client.request<Body>({ ...config, signal: controller.signal });
     } finally {

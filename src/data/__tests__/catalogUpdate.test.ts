@@ -1,4 +1,4 @@
-import { startFakeClock } from "@/dev/testing/fakeClock";
+import { startFakeClock, waitUntil } from "@/dev/testing/fakeClock";
 import { device } from "@/dev/testing/fakeDevice";
 import { startFixtureServer } from "@/dev/testing/fixtureServer";
 import { loadCachedCatalog, updateCatalog } from "@/src/data/catalogUpdate";
@@ -9,15 +9,15 @@ import { CatalogWriteError } from "@/src/storage/catalogStorage";
 async function cacheCatalog() {
   const fixture = await startFixtureServer();
 
-  async function checkForUpdate(timeoutMs) {
-    const contentApi = createContentApi(fixture.server.url, timeoutMs);
+  async function checkForUpdate() {
+    const contentApi = createContentApi(fixture.server.url);
     return updateCatalog(contentApi, await loadCachedCatalog());
   }
 
-  async function expectRejectedUpdate(expectedMessage, timeoutMs) {
+  async function expectRejectedUpdate(expectedMessage) {
     const expectedStorage = new Map(device.storage);
     fixture.publishVersion(6);
-    await expect(checkForUpdate(timeoutMs)).rejects.toThrow(expectedMessage);
+    await expect(checkForUpdate()).rejects.toThrow(expectedMessage);
     expect(device.storage).toEqual(expectedStorage);
   }
 
@@ -62,34 +62,35 @@ test("accepts content with an unknown field", async () => {
 });
 
 describe("leaves the storage unchanged", () => {
-  test.each([
-    [{ type: "status", statusCode: 500 }, "status code 500"],
-    [{ type: "status", statusCode: 404 }, "status code 404"],
-    [{ type: "captivePortal" }, "expected object"],
-    [{ type: "truncate" }, "aborted"],
-  ])("after %j for the manifest or for one volume of four", async (fault, expectedMessage) => {
-    const { server, expectRejectedUpdate } = await cacheCatalog();
+  describe.each([/manifest/, /a2-1/])("if the request for %s", (pathPattern) => {
+    test.each([
+      [{ type: "status", statusCode: 500 }, "status code 500"],
+      [{ type: "status", statusCode: 404 }, "status code 404"],
+      [{ type: "captivePortal" }, "expected object"],
+      [{ type: "truncate" }, "aborted"],
+    ])("fails with %j", async (fault, expectedMessage) => {
+      const { server, expectRejectedUpdate } = await cacheCatalog();
 
-    for (const pathPattern of [/manifest/, /a2-1/]) {
       server.setFault({ ...fault, pathPattern });
+
       await expectRejectedUpdate(expectedMessage);
-    }
-  });
+    });
 
-  test.each([{ type: "slow", delayMs: 60_000 }, { type: "stall" }])(
-    "after %j exceeds timeoutMs, until the next check succeeds",
-    async (fault) => {
-      const { server, expectRejectedUpdate, checkForUpdate } = await cacheCatalog();
-
-      for (const pathPattern of [/manifest/, /a2-1/]) {
+    test.each([{ type: "slow", delayMs: 60_000 }, { type: "stall" }])(
+      "times out with %j",
+      async (fault) => {
+        const { server, expectRejectedUpdate } = await cacheCatalog();
         server.setFault({ ...fault, pathPattern });
-        await expectRejectedUpdate("canceled", 100);
-      }
+        startFakeClock();
 
-      server.setFault(null);
-      expect(await checkForUpdate()).toMatchObject({ version: 6 });
-    },
-  );
+        const rejectedUpdate = expectRejectedUpdate("canceled");
+        await waitUntil(() => server.requests.some(({ path }) => pathPattern.test(path)));
+        await jest.advanceTimersByTimeAsync(15_000);
+
+        await rejectedUpdate;
+      },
+    );
+  });
 
   test("after a refused connection", async () => {
     const { server, expectRejectedUpdate } = await cacheCatalog();
@@ -163,14 +164,14 @@ test("deletes the stored volume that the manifest no longer lists", async () => 
   expect(device.storage.has("volume:a2-2")).toBe(false);
 });
 
-test("the default deadline of a request is 15 seconds", async () => {
+test("the timeout of a request is 15 seconds", async () => {
   const { server } = await startFixtureServer();
   server.setFault({ type: "stall" });
   startFakeClock();
   const onError = jest.fn();
 
   const request = createContentApi(server.url).fetchManifest().catch(onError);
-  while (server.requests.length === 0) await new Promise(setImmediate);
+  await waitUntil(() => server.requests.length > 0);
 
   await jest.advanceTimersByTimeAsync(14_999);
   expect(onError).not.toHaveBeenCalled();

@@ -1,7 +1,7 @@
 import times from "lodash/times";
 
 import { createSeededRandom } from "@/dev/testing/seededRandom";
-import { createQuiz } from "@/src/domain/quiz";
+import { createQuiz, createQuizResult } from "@/src/domain/quiz";
 
 const CHOICE_QUESTION = { type: "choice", options: ["ja", "nein", "doch"], correctIndex: 1 };
 
@@ -46,4 +46,24 @@ test("tiles never start in the correct order, also with identical tiles", () => 
     "gut sehr sehr",
     "sehr gut sehr",
   ]);
+});
+
+test("a quiz result counts the correct answers", () => {
+  const questions = times(3, () => CHOICE_QUESTION);
+  const outcomes = ["correct", "wrong", "correct"];
+
+  const result = createQuizResult(
+    { moduleId: "m1", mode: "hard", questions, outcomes },
+    "id",
+    new Date(0),
+  );
+
+  expect(result).toEqual({
+    id: "id",
+    playedAt: "1970-01-01T00:00:00.000Z",
+    moduleId: "m1",
+    mode: "hard",
+    correct: 2,
+    total: 3,
+  });
 });

@@ -1,42 +1,36 @@
-import { QueryClientProvider } from "@tanstack/react-query";
-import { act, renderHook } from "@testing-library/react-native";
+import { renderHook } from "@testing-library/react-native";
 
-import { startFakeClock } from "@/dev/testing/fakeClock";
+import { advanceClock, startFakeClock, waitUntil } from "@/dev/testing/fakeClock";
+import { startTestRuntime } from "@/dev/testing/testRuntime";
 import { setAppState } from "@/dev/testing/userActions";
 import { usePeriodicCatalogUpdate } from "@/src/hooks/useCatalogUpdate";
-import { RuntimeContext } from "@/src/hooks/useRuntime";
-import { createAppRuntime } from "@/src/services/appRuntime";
 
 const HOUR_MS = 60 * 60 * 1000;
 
-function advanceClock(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-/** Mounts the hook with a network on which every manifest request fails, and returns its spy. */
+/** Mounts the hook against a server on which every check fails. */
 async function startPeriodicUpdate() {
+  const { server, runtime, wrapper } = await startTestRuntime();
+  server.setFault({ type: "status", statusCode: 500 });
   startFakeClock();
-  const runtime = createAppRuntime({});
-  const fetchManifest = jest.spyOn(runtime.contentApi, "fetchManifest");
-  fetchManifest.mockRejectedValue(new Error("Network Error"));
-  renderHook(usePeriodicCatalogUpdate, {
-    wrapper: ({ children }) => (
-      <QueryClientProvider client={runtime.queryClient}>
-        <RuntimeContext value={runtime}>{children}</RuntimeContext>
-      </QueryClientProvider>
-    ),
-  });
-  await advanceClock(0);
-  return fetchManifest;
+
+  async function countChecks() {
+    await advanceClock(0);
+    await waitUntil(() => runtime.queryClient.isMutating() === 0);
+    return server.requests.filter(({ path }) => path === "/manifest.json").length;
+  }
+
+  renderHook(usePeriodicCatalogUpdate, { wrapper });
+  await countChecks();
+  return { countChecks };
 }
 
 test("checks on launch and repeats a failed check only after 24 hours", async () => {
-  const fetchManifest = await startPeriodicUpdate();
+  const { countChecks } = await startPeriodicUpdate();
 
   await advanceClock(24 * HOUR_MS - 1);
-  expect(fetchManifest).toHaveBeenCalledTimes(1);
+  expect(await countChecks()).toBe(1);
   await advanceClock(1);
-  expect(fetchManifest).toHaveBeenCalledTimes(2);
+  expect(await countChecks()).toBe(2);
 });
 
 test.each([
@@ -46,13 +40,12 @@ test.each([
 ])(
   "a return to the foreground after the clock moved by %i hours makes the check count %i",
   async (hourCount, expectedCheckCount) => {
-    const fetchManifest = await startPeriodicUpdate();
+    const { countChecks } = await startPeriodicUpdate();
     setAppState("background");
     jest.setSystemTime(Date.now() + hourCount * HOUR_MS);
 
     setAppState("active");
-    await advanceClock(0);
 
-    expect(fetchManifest).toHaveBeenCalledTimes(expectedCheckCount);
+    expect(await countChecks()).toBe(expectedCheckCount);
   },
 );
