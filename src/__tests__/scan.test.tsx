@@ -226,7 +226,7 @@ describe("camera permission", () => {
   test("a camera that never reports its start counts as failed", async () => {
     startFakeClock({ advanceTimers: true });
     const app = await installApp();
-    app.services.camera.Preview = () => null;
+    app.services.camera.Preview = jest.fn(() => null);
     await app.launch();
     await screen.findByText("Point at a page of your book");
 
