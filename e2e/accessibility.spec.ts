@@ -6,12 +6,8 @@ import { visitStates } from "./screens/screenFlow";
 import { test } from "./support/fixtures";
 
 async function listSeriousViolations(page: Page) {
-  // AxeBuilder otherwise evaluates its 1 MB of source again for each analysis of a document.
-  const axeSource = (await page.evaluate(() => "axe" in window)) ? ";" : undefined;
   // The app has no frames, so the legacy mode finds the same without opening a second page.
-  const axe = new AxeBuilder({ page, axeSource })
-    .options({ resultTypes: ["violations"] })
-    .setLegacyMode();
+  const axe = new AxeBuilder({ page }).options({ resultTypes: ["violations"] }).setLegacyMode();
   const { violations } = await axe.analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")

@@ -6,7 +6,7 @@ import { parseDocument } from "yaml";
 
 import type { Module } from "@/src/data/contentSchemas";
 
-import { matchLabel } from "./support/AppDriver";
+import { createLabelPattern } from "./support/AppDriver";
 import { publishContent } from "./support/builds";
 import { SOURCE_DIRECTORY } from "./support/directories";
 import { test } from "./support/fixtures";
@@ -33,7 +33,7 @@ test("republished content appears after a relaunch", async ({
 }, testInfo) => {
   const { module } = app.lesson;
   await app.launchAtContents();
-  await expect(app.getByRole("button", matchLabel(module.title))).toBeVisible();
+  await expect(app.getByRole("button", createLabelPattern(module.title))).toBeVisible();
 
   const sourceDirectory = testInfo.outputPath("source");
   await cp(SOURCE_DIRECTORY, sourceDirectory, { recursive: true });
@@ -41,7 +41,7 @@ test("republished content appears after a relaunch", async ({
   await publishContent(sourceDirectory, contentDirectory);
   await app.launchAtContents();
 
-  await expect(app.getByRole("button", matchLabel("Ganz neu im Buch"))).toBeVisible();
+  await expect(app.getByRole("button", createLabelPattern("Ganz neu im Buch"))).toBeVisible();
   await app.openSettings();
   await expect(app.getByText(`Content version ${app.course.manifest.version + 1}`)).toBeVisible();
 });

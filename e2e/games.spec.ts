@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 
 import { formatWord } from "@/src/domain/words";
 
-import { matchLabel } from "./support/AppDriver";
+import { createLabelPattern } from "./support/AppDriver";
 import { test } from "./support/fixtures";
 import { matchPairs } from "./support/memory";
 import { playRounds, ROUND_GAMES, startGame } from "./support/rounds";
@@ -15,7 +15,7 @@ for (const game of ROUND_GAMES) {
     const words = await playRounds(app, game, 1);
 
     await expect(app.getByText(`${words.length - 1} of ${words.length} correct`)).toBeVisible();
-    await expect(app.getByRole("button", matchLabel(formatWord(words[0])))).toBeVisible();
+    await expect(app.getByRole("button", createLabelPattern(formatWord(words[0])))).toBeVisible();
   });
 }
 

@@ -7,7 +7,7 @@ import {
   advanceToQuestion,
   answerQuestion,
   getUnusedTile,
-  passQuestions,
+  answerQuestionsCorrectly,
   startQuiz,
 } from "./support/quiz";
 
@@ -42,7 +42,7 @@ test("Hard mode plays each prompt without its text, up to the summary", async ({
   for (const question of questions) {
     await expectPlayback(page, question.promptAudioUrl);
     await expect(app.getByText(question.promptText)).toHaveCount(0);
-    await passQuestions(app, [question]);
+    await answerQuestionsCorrectly(app, [question]);
   }
 
   await expect(app.getByText(`${questions.length} of ${questions.length} correct`)).toBeVisible();

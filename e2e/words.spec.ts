@@ -2,7 +2,7 @@ import { expect } from "@playwright/test";
 
 import { formatWord } from "@/src/domain/words";
 
-import { matchLabel } from "./support/AppDriver";
+import { createLabelPattern } from "./support/AppDriver";
 import { test } from "./support/fixtures";
 import { expectPlayback } from "./support/media";
 import { dragMouse, locatePoint } from "./support/mouse";
@@ -15,7 +15,7 @@ test.beforeEach(async ({ app }) => {
 test("a tap on a word plays its recording", async ({ app, page }) => {
   const [, word] = app.lesson.words;
 
-  await app.pressButtons(matchLabel(formatWord(word)));
+  await app.pressButtons(createLabelPattern(formatWord(word)));
 
   await expectPlayback(page, word.audioUrl);
 });

@@ -28,7 +28,8 @@ async function createDisplayEmulator(page: Page): Promise<(display: Display) => 
 }
 
 for (const display of [PHONE, SMALL_PHONE, TABLET]) {
-  const isCaptured = (state: ScreenState): boolean => display === PHONE || state.isMain === true;
+  const isCaptured = (state: ScreenState): boolean =>
+    display === PHONE || state.isCapturedAtEverySize === true;
 
   for (const flow of SCREEN_FLOWS.filter(({ states }) => states.some(isCaptured))) {
     test(`${flow.name} at ${formatSize(display)}`, async ({ app, page }) => {

@@ -1,7 +1,7 @@
-import { matchLabel } from "@/e2e/support/AppDriver";
+import { createLabelPattern } from "@/e2e/support/AppDriver";
 import { formatWord } from "@/src/domain/words";
 
-import { expireTimeouts, failStorageWrites, removeLessonPage, withholdResponses } from "./faults";
+import { expireTimeouts, failStorageWrites, removeLessonPage, delayResponses } from "./faults";
 import type { ScreenFlow } from "./screenFlow";
 
 export const bookFlow: ScreenFlow = {
@@ -9,22 +9,22 @@ export const bookFlow: ScreenFlow = {
   states: [
     {
       name: "contents",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await app.launchAtContents();
-        await app.pressButtons(matchLabel(app.lesson.module.title));
+        await app.pressButtons(createLabelPattern(app.lesson.module.title));
       },
       expectedText: /, Page \d+, /,
     },
     {
       name: "page-hub",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) => app.pressButtons(new RegExp(`, Page ${app.lesson.page.number}, `)),
       expectedText: "Practise this module",
     },
     {
       name: "words",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await app.pressButtons(/^Words,/);
         await app.pressByRole("checkbox", `Favourite: ${formatWord(app.lesson.words[0])}`);
@@ -33,14 +33,14 @@ export const bookFlow: ScreenFlow = {
     },
     {
       name: "word-card",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) => app.pressButtons(`Open card: ${formatWord(app.lesson.words[0])}`),
       expectedText: /^1 of \d+$/,
     },
     {
       name: "word-card-sound-error",
       enterState: async (app) => {
-        withholdResponses(app, /word-audio/);
+        delayResponses(app, /word-audio/);
         await app.pressButtons("Next", "Translation");
         await expireTimeouts(app);
       },
@@ -49,7 +49,7 @@ export const bookFlow: ScreenFlow = {
     {
       name: "words-sound-error",
       enterState: async (app) => {
-        await app.pressButtons("Back", matchLabel(formatWord(app.lesson.words[1])));
+        await app.pressButtons("Back", createLabelPattern(formatWord(app.lesson.words[1])));
         await expireTimeouts(app);
       },
       expectedText: "No sound. Tap to retry.",
@@ -69,7 +69,7 @@ export const bookFlow: ScreenFlow = {
     },
     {
       name: "tab",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await app.pressButtons("Back");
         await app.selectTab("Book");
@@ -92,6 +92,8 @@ export const bookFlow: ScreenFlow = {
         await failStorageWrites(app);
         await app.pressButtons("Back");
         await app.openPageHub();
+        await app.pressButtons(/^Words,/);
+        await app.pressByRole("checkbox", `Favourite: ${formatWord(app.lesson.words[1])}`);
       },
       expectedText: /^That couldn’t be saved/,
     },

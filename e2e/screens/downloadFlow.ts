@@ -3,13 +3,13 @@ import escapeRegExp from "lodash/escapeRegExp";
 
 import type { AppDriver } from "@/e2e/support/AppDriver";
 
-import { expireTimeouts, resetServer, withholdResponses } from "./faults";
+import { expireTimeouts, resetServer, delayResponses } from "./faults";
 import type { ScreenFlow } from "./screenFlow";
 
 /** Starts the waiting download and holds it at the volume's last video. */
 async function startPartialDownload(app: AppDriver) {
   const { url } = app.lesson.volume.videos.at(-1)!;
-  withholdResponses(app, new RegExp(escapeRegExp(url)));
+  delayResponses(app, new RegExp(escapeRegExp(url)));
   await app.pressButtons("Allow mobile data");
   await expect.poll(() => app.server.requests.some(({ path }) => path.endsWith(url))).toBe(true);
 }

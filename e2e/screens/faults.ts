@@ -2,12 +2,12 @@ import type { AppDriver } from "@/e2e/support/AppDriver";
 
 const ONE_HOUR_MS = 3_600_000;
 
-/** Withholds the responses for `pathPattern` for longer than any test runs. */
-export function withholdResponses(app: AppDriver, pathPattern: RegExp) {
+/** Delays the responses for `pathPattern` for longer than any test runs. */
+export function delayResponses(app: AppDriver, pathPattern: RegExp) {
   app.server.setFault({ type: "slow", delayMs: ONE_HOUR_MS, pathPattern });
 }
 
-/** Removes the server's fault and closes the connections of the withheld responses. */
+/** Removes the server's fault and closes the connections of the delayed responses. */
 export async function resetServer(app: AppDriver) {
   app.server.setFault(null);
   await app.server.restart();

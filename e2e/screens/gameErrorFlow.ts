@@ -1,7 +1,7 @@
 import { startQuiz } from "@/e2e/support/quiz";
 import { leaveGame, startGame } from "@/e2e/support/rounds";
 
-import { expireTimeouts, resetServer, withholdResponses } from "./faults";
+import { expireTimeouts, resetServer, delayResponses } from "./faults";
 import type { ScreenFlow } from "./screenFlow";
 
 export const gameErrorFlow: ScreenFlow = {
@@ -19,7 +19,7 @@ export const gameErrorFlow: ScreenFlow = {
       name: "pictures-loading",
       enterState: async (app) => {
         await app.launchAtGameGrid();
-        withholdResponses(app, /word-picture/);
+        delayResponses(app, /word-picture/);
         await startGame(app, "memory");
       },
       expectedText: "Loading",
@@ -38,7 +38,7 @@ export const gameErrorFlow: ScreenFlow = {
       name: "sound-error",
       enterState: async (app) => {
         await resetServer(app);
-        withholdResponses(app, /-audio-/);
+        delayResponses(app, /-audio-/);
         await app.pressButtons("Back");
         await startGame(app, "listen");
         await app.pressButtons("Listen");

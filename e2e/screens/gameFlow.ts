@@ -1,6 +1,6 @@
 import kebabCase from "lodash/kebabCase";
 
-import { matchLabel } from "@/e2e/support/AppDriver";
+import { createLabelPattern } from "@/e2e/support/AppDriver";
 import { matchPairs } from "@/e2e/support/memory";
 import {
   answerRound,
@@ -16,7 +16,7 @@ function listRoundStates(game: (typeof ROUND_GAMES)[number]): ScreenState[] {
   return [
     {
       name: kebabCase(game),
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await leaveGame(app);
         await startGame(app, game);
@@ -25,13 +25,13 @@ function listRoundStates(game: (typeof ROUND_GAMES)[number]): ScreenState[] {
     },
     {
       name: `${kebabCase(game)}-correct`,
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) => answerRound(app, game, "correct"),
       expectedText: FEEDBACK_TEXTS.correct,
     },
     {
       name: `${kebabCase(game)}-wrong`,
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await app.pressButtons("Continue");
         await answerRound(app, game, "wrong");
@@ -46,18 +46,18 @@ export const gameFlow: ScreenFlow = {
   states: [
     {
       name: "module-list",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await app.launchApp();
         await app.selectTab("Practise");
-        await app.pressButtons(matchLabel(app.lesson.volume.code));
+        await app.pressButtons(createLabelPattern(app.lesson.volume.code));
       },
       expectedText: /^Module 1 · /,
     },
     {
       name: "grid",
-      isMain: true,
-      enterState: (app) => app.pressButtons(matchLabel(app.lesson.module.title)),
+      isCapturedAtEverySize: true,
+      enterState: (app) => app.pressButtons(createLabelPattern(app.lesson.module.title)),
       expectedText: /^Quiz · /,
     },
     {
@@ -67,14 +67,14 @@ export const gameFlow: ScreenFlow = {
     },
     {
       name: "memory-pairs",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) => matchPairs(app, 3),
       expectedText: "Round 4 of 6",
     },
     ...ROUND_GAMES.flatMap(listRoundStates),
     {
       name: "leave-dialog",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) => app.pressButtons("Close"),
       expectedText: "Leaving already?",
     },

@@ -1,4 +1,4 @@
-import { failNumberFormatting, failStorageWrites, resetServer, withholdResponses } from "./faults";
+import { failNumberFormatting, failStorageWrites, resetServer, delayResponses } from "./faults";
 import type { ScreenFlow } from "./screenFlow";
 
 export const launchFlow: ScreenFlow = {
@@ -7,7 +7,7 @@ export const launchFlow: ScreenFlow = {
     {
       name: "loading",
       enterState: async (app) => {
-        withholdResponses(app, /content\.json/);
+        delayResponses(app, /content\.json/);
         await app.launchApp();
       },
       expectedText: /^Getting your books ready/,

@@ -2,7 +2,7 @@ import sortBy from "lodash/sortBy";
 
 import type { AppDriver } from "@/e2e/support/AppDriver";
 import { revealTextCard } from "@/e2e/support/memory";
-import { exhaustLetterTries, spellWord, startGame } from "@/e2e/support/rounds";
+import { missLettersWord, spellWord, startGame } from "@/e2e/support/rounds";
 import { formatWord } from "@/src/domain/words";
 
 import type { ScreenFlow } from "./screenFlow";
@@ -24,20 +24,20 @@ export const longWordFlow: ScreenFlow = {
   states: [
     {
       name: "list",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) => app.launchAtFavourites(listLongestWords(app)),
       expectedText: "Practise these words",
     },
     {
       name: "card",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) =>
         app.pressButtons(`Open card: ${formatWord(listLongestWords(app)[0])}`, "Translation"),
       expectedText: `1 of ${WORD_COUNT}`,
     },
     {
       name: "memory",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await app.pressButtons("Back", "Practise these words");
         await startGame(app, "memory");
@@ -47,19 +47,19 @@ export const longWordFlow: ScreenFlow = {
     },
     {
       name: "letters-hint",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         const [word] = listLongestWords(app);
         await app.launchAtFavourites([word]);
         await app.pressButtons("Practise these words");
         await startGame(app, "letters");
-        await exhaustLetterTries(app, word);
+        await missLettersWord(app, word);
       },
       expectedText: "Follow the golden letters",
     },
     {
       name: "letters-spelled",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) => spellWord(app, listLongestWords(app)[0]),
       expectedText: "Continue",
     },

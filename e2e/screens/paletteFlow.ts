@@ -1,6 +1,6 @@
 import assert from "node:assert";
 
-import { type AppDriver, matchLabel } from "@/e2e/support/AppDriver";
+import { type AppDriver, createLabelPattern } from "@/e2e/support/AppDriver";
 import { VOLUME_CODES, type VolumeCode } from "@/src/data/contentSchemas";
 
 import type { ScreenFlow, ScreenState } from "./screenFlow";
@@ -19,7 +19,7 @@ function listVolumeStates(code: VolumeCode): ScreenState[] {
   return [
     {
       name: `${prefix}-page-hub`,
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         const { volume, page } = findListeningPage(app, code);
         await app.launchApp();
@@ -29,18 +29,19 @@ function listVolumeStates(code: VolumeCode): ScreenState[] {
     },
     {
       name: `${prefix}-listening`,
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         const { page, audioExercise } = findListeningPage(app, code);
         await app.pressButtons(/^Listening exercise/);
-        if (page.audioIds.length > 1) await app.pressButtons(matchLabel(audioExercise.title));
+        if (page.audioIds.length > 1)
+          await app.pressButtons(createLabelPattern(audioExercise.title));
         await app.pressButtons("Pause", "Forward 5 seconds");
       },
       expectedText: "Play",
     },
     {
       name: `${prefix}-game-grid`,
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         const hasTrackList = findListeningPage(app, code).page.audioIds.length > 1;
         if (hasTrackList) await app.pressButtons("Back");
@@ -50,7 +51,7 @@ function listVolumeStates(code: VolumeCode): ScreenState[] {
     },
     {
       name: `${prefix}-quiz-intro`,
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) => app.pressButtons(/^Quiz/),
       expectedText: "Start",
     },

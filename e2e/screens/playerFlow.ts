@@ -1,10 +1,10 @@
-import { type AppDriver, matchLabel } from "@/e2e/support/AppDriver";
+import { type AppDriver, createLabelPattern } from "@/e2e/support/AppDriver";
 import { readCues } from "@/e2e/support/course";
 import { expectPlayback, setPosition } from "@/e2e/support/media";
 import type { Video } from "@/src/data/contentSchemas";
 import { formatSeconds } from "@/src/utils/text";
 
-import { expireTimeouts, resetServer, withholdResponses } from "./faults";
+import { expireTimeouts, resetServer, delayResponses } from "./faults";
 import type { ScreenFlow } from "./screenFlow";
 
 async function pauseAtMiddleCue(app: AppDriver, track: Video) {
@@ -23,7 +23,7 @@ export const playerFlow: ScreenFlow = {
     {
       name: "video-loading",
       enterState: async (app) => {
-        withholdResponses(app, /\.mp4$/);
+        delayResponses(app, /\.mp4$/);
         await app.launchAtLesson();
         await app.pressButtons(/^Video,/);
       },
@@ -47,7 +47,7 @@ export const playerFlow: ScreenFlow = {
     },
     {
       name: "video",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await Promise.all([
           app.page.waitForEvent("requestfinished", (request) => request.url().endsWith(".vtt")),
@@ -58,7 +58,7 @@ export const playerFlow: ScreenFlow = {
     },
     {
       name: "video-full-screen",
-      isMain: true,
+      isCapturedAtEverySize: true,
       isLandscape: true,
       enterState: (app) => app.pressButtons("Full screen"),
       expectedText: "Leave full screen",
@@ -71,8 +71,8 @@ export const playerFlow: ScreenFlow = {
     {
       name: "listening-loading",
       enterState: async (app) => {
-        withholdResponses(app, /exercise-audio/);
-        await app.pressButtons(matchLabel(app.lesson.audioExercise.title));
+        delayResponses(app, /exercise-audio/);
+        await app.pressButtons(createLabelPattern(app.lesson.audioExercise.title));
       },
       expectedText: "Loading",
     },
@@ -83,7 +83,7 @@ export const playerFlow: ScreenFlow = {
     },
     {
       name: "listening",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await resetServer(app);
         await app.pressButtons("Retry");
@@ -93,7 +93,7 @@ export const playerFlow: ScreenFlow = {
     },
     {
       name: "transcript",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await app.pressByRole("switch", /^Slow speed/);
         await app.pressByRole("switch", "Transcript");

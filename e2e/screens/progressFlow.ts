@@ -1,4 +1,4 @@
-import { matchLabel } from "@/e2e/support/AppDriver";
+import { createLabelPattern } from "@/e2e/support/AppDriver";
 import { playRounds, startGame } from "@/e2e/support/rounds";
 
 import { failStorageWrites } from "./faults";
@@ -17,7 +17,7 @@ export const progressFlow: ScreenFlow = {
     },
     {
       name: "summary",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await app.selectTab("Scan");
         await app.openPageHub();
@@ -33,7 +33,7 @@ export const progressFlow: ScreenFlow = {
     },
     {
       name: "summary-perfect",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await app.pressButtons("Retry mistakes");
         await playRounds(app, "findPicture");
@@ -42,7 +42,7 @@ export const progressFlow: ScreenFlow = {
     },
     {
       name: "practise-tab",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await app.pressButtons("Back", "Back", "Back");
         await app.selectTab("Practise");
@@ -51,14 +51,14 @@ export const progressFlow: ScreenFlow = {
     },
     {
       name: "tab",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) => app.selectTab("Progress"),
       expectedText: "My favourites",
     },
     {
       name: "module",
-      isMain: true,
-      enterState: (app) => app.pressButtons(matchLabel(app.lesson.module.title)),
+      isCapturedAtEverySize: true,
+      enterState: (app) => app.pressButtons(createLabelPattern(app.lesson.module.title)),
       expectedText: /^Delete attempt, /,
     },
     {
@@ -74,7 +74,7 @@ export const progressFlow: ScreenFlow = {
     },
     {
       name: "favourites",
-      enterState: (app) => app.pressButtons("Back", matchLabel("My favourites")),
+      enterState: (app) => app.pressButtons("Back", createLabelPattern("My favourites")),
       expectedText: "Practise these words",
     },
     {
@@ -98,7 +98,7 @@ export const progressFlow: ScreenFlow = {
     },
     {
       name: "other-attempts",
-      enterState: (app) => app.pressButtons("Back", matchLabel("Other practice")),
+      enterState: (app) => app.pressButtons("Back", createLabelPattern("Other practice")),
       expectedText: /^Delete attempt, /,
     },
     {

@@ -4,7 +4,7 @@ import {
   answerQuestion,
   getUnusedTile,
   listRemainingQuestions,
-  passQuestions,
+  answerQuestionsCorrectly,
   startQuiz,
 } from "@/e2e/support/quiz";
 import { type AnswerOutcome, FEEDBACK_TEXTS, leaveGame } from "@/e2e/support/rounds";
@@ -21,7 +21,7 @@ export const quizFlow: ScreenFlow = {
   states: [
     {
       name: "intro",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await app.launchAtGameGrid();
         await app.pressButtons(/^Quiz/);
@@ -30,7 +30,7 @@ export const quizFlow: ScreenFlow = {
     },
     {
       name: "choice",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await app.pressButtons("Start");
         await advanceToQuestion(app, "choice");
@@ -39,7 +39,7 @@ export const quizFlow: ScreenFlow = {
     },
     {
       name: "choice-correct",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) => answerCurrentQuestion(app, "correct"),
       expectedText: FEEDBACK_TEXTS.correct,
     },
@@ -53,7 +53,7 @@ export const quizFlow: ScreenFlow = {
     },
     {
       name: "sentence-wrong",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) => answerCurrentQuestion(app, "wrong"),
       expectedText: FEEDBACK_TEXTS.wrong,
     },
@@ -75,10 +75,10 @@ export const quizFlow: ScreenFlow = {
     },
     {
       name: "summary",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await app.pressButtons("Continue");
-        await passQuestions(app, await listRemainingQuestions(app));
+        await answerQuestionsCorrectly(app, await listRemainingQuestions(app));
       },
       expectedText: "Have another look",
     },
@@ -92,13 +92,13 @@ export const quizFlow: ScreenFlow = {
     },
     {
       name: "hard",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) => app.pressButtons("Start"),
       expectedText: "Tap to hear it again",
     },
     {
       name: "sentence",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await leaveGame(app);
         await startQuiz(app, "Normal");

@@ -41,7 +41,7 @@ export const scanFlow: ScreenFlow = {
   states: [
     {
       name: "scanning",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await app.launchApp({ permission: "granted" });
         await app.getByRole("switch", "Torch").waitFor();
@@ -90,7 +90,7 @@ export const scanFlow: ScreenFlow = {
     },
     {
       name: "page-entry",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) => app.pressButtons("Type page number", "2", "1"),
       expectedText: "Page number: 21",
     },
@@ -101,7 +101,7 @@ export const scanFlow: ScreenFlow = {
     },
     {
       name: "page-entry-no-content",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) => {
         const { number } = findPageWithoutContent(app.lesson.volume.pages);
         return app.pressButtons(...String(number), "Open");

@@ -5,8 +5,7 @@ import type { AppDriver } from "@/e2e/support/AppDriver";
 export type ScreenState = {
   /** Unique in its flow. Part of the screenshot's file name. */
   name: string;
-  /** A main state is captured at every size. */
-  isMain?: boolean;
+  isCapturedAtEverySize?: boolean;
   isLandscape?: boolean;
   /** Leads here from the previous state of the flow. */
   enterState(app: AppDriver): Promise<unknown>;

@@ -1,7 +1,7 @@
-import { matchLabel } from "@/e2e/support/AppDriver";
+import { createLabelPattern } from "@/e2e/support/AppDriver";
 import de from "@/src/i18n/de.json";
 
-import { resetServer, withholdResponses } from "./faults";
+import { resetServer, delayResponses } from "./faults";
 import type { ScreenFlow } from "./screenFlow";
 
 export const settingsFlow: ScreenFlow = {
@@ -9,7 +9,7 @@ export const settingsFlow: ScreenFlow = {
   states: [
     {
       name: "list",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: async (app) => {
         await app.launchApp();
         await app.openSettings();
@@ -19,7 +19,7 @@ export const settingsFlow: ScreenFlow = {
     {
       name: "update-checking",
       enterState: async (app) => {
-        withholdResponses(app, /manifest/);
+        delayResponses(app, /manifest/);
         await app.pressButtons(/^Content version/);
       },
       expectedText: /^Checking/,
@@ -52,7 +52,7 @@ export const settingsFlow: ScreenFlow = {
     },
     {
       name: "language-sheet",
-      enterState: (app) => app.pressButtons("Back", "Back", matchLabel("Language")),
+      enterState: (app) => app.pressButtons("Back", "Back", createLabelPattern("Language")),
       expectedText: "Deutsch",
     },
     {
@@ -78,13 +78,13 @@ export const settingsFlow: ScreenFlow = {
     },
     {
       name: "german-page-hub",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) => app.pressButtons(de.page.open),
       expectedText: de.page.practiceModule,
     },
     {
       name: "german-game-grid",
-      isMain: true,
+      isCapturedAtEverySize: true,
       enterState: (app) => app.pressButtons(de.page.practiceModule),
       expectedText: de.games.names.letters,
     },

@@ -11,7 +11,7 @@ import type { Course } from "./course";
 type Role = Parameters<Page["getByRole"]>[0];
 
 /** Matches a label whose first comma-separated part is `text`. */
-export function matchLabel(text: string) {
+export function createLabelPattern(text: string) {
   return new RegExp(`^${escapeRegExp(text)}(, |$)`);
 }
 
@@ -89,7 +89,7 @@ export class AppDriver {
   async launchAtContents(urlParameters: Record<string, string> = {}) {
     await this.launchApp(urlParameters);
     await this.selectTab("Book");
-    await this.pressButtons(matchLabel(this.lesson.volume.code));
+    await this.pressButtons(createLabelPattern(this.lesson.volume.code));
   }
 
   /** Stores `words` as the only favourites, and opens their list. */
@@ -104,6 +104,6 @@ export class AppDriver {
     await this.launchApp();
     await script.dispose();
     await this.selectTab("Progress");
-    await this.pressButtons(matchLabel("My favourites"));
+    await this.pressButtons(createLabelPattern("My favourites"));
   }
 }

@@ -2,16 +2,16 @@ import { execFile } from "node:child_process";
 import path from "node:path";
 import { promisify } from "node:util";
 
-async function runNodeScript(moduleName: string, scriptArguments: string[]) {
-  await promisify(execFile)(process.execPath, [require.resolve(moduleName), ...scriptArguments], {
+function runNodeScript(moduleName: string, scriptArguments: string[]) {
+  return promisify(execFile)(process.execPath, [require.resolve(moduleName), ...scriptArguments], {
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
 }
 
 /** Runs the command of `npm run build:content`. */
-export async function publishContent(sourceDirectory: string, outputDirectory: string) {
+export function publishContent(sourceDirectory: string, outputDirectory: string) {
   const options = ["--source", sourceDirectory, "--output", outputDirectory];
-  await runNodeScript("tsx/cli", ["scripts/content/main.ts", ...options]);
+  return runNodeScript("tsx/cli", ["scripts/content/main.ts", ...options]);
 }
 
 export async function exportWebApp(outputDirectory: string) {

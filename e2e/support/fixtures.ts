@@ -42,11 +42,14 @@ export const test = baseTest.extend<TestFixtures>({
     page.on("pageerror", (error) => {
       if (!INTERRUPTED_PLAY_PATTERN.test(error.message)) pageErrors.push(error);
     });
+    page.on("console", (message) => {
+      if (message.type() === "warning") pageErrors.push(new Error(message.text()));
+    });
     await page.addInitScript(seedRandom);
     await trackPlayedMedia(page);
 
     await provide(new AppDriver(page, server, readCourse()));
 
-    expect(pageErrors, "uncaught page errors").toEqual([]);
+    expect(pageErrors, "uncaught errors and warnings of the page").toEqual([]);
   },
 });

@@ -5,7 +5,7 @@ import range from "lodash/range";
 import type { Word } from "@/src/data/contentSchemas";
 import { formatWord } from "@/src/domain/words";
 
-import { type AppDriver, matchLabel } from "./AppDriver";
+import { type AppDriver, createLabelPattern } from "./AppDriver";
 import { getPictureLabel } from "./rounds";
 
 const PAIR_COUNT = 6;
@@ -20,7 +20,7 @@ function getFaceDownCard(app: AppDriver, cardNumber: number) {
 /** Returns the card's face, as its label names it. */
 async function flipCard(app: AppDriver, cardNumber: number) {
   await getFaceDownCard(app, cardNumber).click();
-  const card = app.getByRole("button", matchLabel(`Card ${cardNumber}`));
+  const card = app.getByRole("button", createLabelPattern(`Card ${cardNumber}`));
   return (await card.getAttribute("aria-label"))?.replace(/^Card \d+, /, "");
 }
 
@@ -79,7 +79,7 @@ export async function revealTextCard(app: AppDriver, word: Word) {
   await pauseClock(app);
   let cardNumber = 1;
   while ((await flipCard(app, cardNumber)) !== formatWord(word)) cardNumber += 1;
-  const card = app.getByRole("button", matchLabel(`Card ${cardNumber}`));
+  const card = app.getByRole("button", createLabelPattern(`Card ${cardNumber}`));
   const isMismatch = cardNumber % 2 === 0 && (await card.isEnabled());
   await app.page.clock.resume();
   if (isMismatch) await flipCard(app, cardNumber);

@@ -1,4 +1,4 @@
-import { type AppDriver, matchLabel } from "./AppDriver";
+import { type AppDriver, createLabelPattern } from "./AppDriver";
 import { expectPlayback } from "./media";
 
 /** Starts on the lesson's Page Hub. */
@@ -10,6 +10,6 @@ export async function playVideo(app: AppDriver) {
 /** Starts on the lesson's Page Hub. */
 export async function playAudioExercise(app: AppDriver) {
   const { title, url } = app.lesson.audioExercise;
-  await app.pressButtons(/^Listening exercises,/, matchLabel(title));
+  await app.pressButtons(/^Listening exercises,/, createLabelPattern(title));
   await expectPlayback(app.page, url);
 }

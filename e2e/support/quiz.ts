@@ -34,7 +34,7 @@ export async function answerQuestion(
   await expect(app.page.getByRole("alert")).toHaveText(FEEDBACK_TEXTS[outcome]);
 }
 
-export async function passQuestions(app: AppDriver, questions: QuizQuestion[]) {
+export async function answerQuestionsCorrectly(app: AppDriver, questions: QuizQuestion[]) {
   for (const question of questions) {
     await answerQuestion(app, question, "correct");
     await app.pressButtons("Continue");
@@ -54,7 +54,7 @@ export async function advanceToQuestion<Type extends QuizQuestion["type"]>(
 ) {
   for (const question of await listRemainingQuestions(app)) {
     if (question.type === type) return question as Extract<QuizQuestion, { type: Type }>;
-    await passQuestions(app, [question]);
+    await answerQuestionsCorrectly(app, [question]);
   }
   throw new Error(`"${app.lesson.module.id}" has no remaining question of type "${type}"`);
 }

@@ -10,7 +10,7 @@ import { formatWord } from "@/src/domain/words";
 import en from "@/src/i18n/en.json";
 import type { Game } from "@/src/storage/recordSchemas";
 
-import { type AppDriver, matchLabel, pressControl } from "./AppDriver";
+import { type AppDriver, createLabelPattern, pressControl } from "./AppDriver";
 import { readMediaState } from "./media";
 
 type RoundGame = Round["game"];
@@ -18,7 +18,7 @@ export type AnswerOutcome = keyof typeof FEEDBACK_TEXTS;
 
 export const ROUND_GAMES = ["findPicture", "findWord", "listen", "letters", "articles"] as const;
 export const FEEDBACK_TEXTS = { correct: "Richtig!", wrong: "Not quite" };
-const LETTERS_TRY_COUNT = 3;
+const MAX_WRONG_TAP_COUNT = 3;
 
 export function getPictureLabel(word: Word) {
   return `Picture: ${word.translations.en}`;
@@ -26,7 +26,7 @@ export function getPictureLabel(word: Word) {
 
 /** Starts on the game grid. */
 export async function startGame(app: AppDriver, game: Game) {
-  await app.pressButtons(matchLabel(en.games.names[game]));
+  await app.pressButtons(createLabelPattern(en.games.names[game]));
 }
 
 export async function leaveGame(app: AppDriver) {
@@ -49,14 +49,15 @@ async function findPromptWord(app: AppDriver, game: RoundGame) {
   return words.find((word) => getPictureLabel(word) === label);
 }
 
-export async function exhaustLetterTries(app: AppDriver, word: Word) {
+export async function missLettersWord(app: AppDriver, word: Word) {
   const wrongTile = app.getByRole("button", new RegExp(`^[^${word.lemma[0]}]$`)).first();
-  for (let tryIndex = 0; tryIndex < LETTERS_TRY_COUNT; tryIndex += 1) await pressControl(wrongTile);
+  for (let tapIndex = 0; tapIndex < MAX_WRONG_TAP_COUNT; tapIndex += 1)
+    await pressControl(wrongTile);
 }
 
 export async function spellWord(app: AppDriver, word: Word) {
   for (const letter of [...word.lemma].filter(isLetter)) {
-    await pressControl(app.getByRole("button", matchLabel(letter)).first());
+    await pressControl(app.getByRole("button", createLabelPattern(letter)).first());
   }
 }
 
@@ -78,7 +79,7 @@ async function selectOption(app: AppDriver, game: RoundGame, word: Word, outcome
 export async function answerRound(app: AppDriver, game: RoundGame, outcome: AnswerOutcome) {
   const word = await findPromptWord(app, game);
   assert(word, `The prompt of game "${game}" matches no word of "${app.lesson.module.id}"`);
-  if (game === "letters" && outcome === "wrong") await exhaustLetterTries(app, word);
+  if (game === "letters" && outcome === "wrong") await missLettersWord(app, word);
   if (game === "letters") await spellWord(app, word);
   else await selectOption(app, game, word, outcome);
   await expect(app.page.getByRole("alert")).toHaveText(FEEDBACK_TEXTS[outcome]);
