@@ -12,7 +12,6 @@ import {
   setAppState,
 } from "@/dev/testing/userActions";
 import { SeekBar } from "@/src/components/player/SeekBar";
-import { Transcript } from "@/src/components/player/Transcript";
 
 const VIDEO = { name: "video", pageNumber: 4, tileLabel: /^Video, 1/, uriPattern: /video-1.*mp4/ };
 const LISTENING = {
