@@ -1,13 +1,12 @@
 import { readFile } from "node:fs/promises";
-import path from "node:path";
 
-import { type Canvas, createCanvas } from "@napi-rs/canvas";
-import { getDocument, VerbosityLevel } from "pdfjs-dist/legacy/build/pdf.mjs";
+import { PDFiumLibrary } from "@hyzyla/pdfium";
+import sharp from "sharp";
 
 type PageImageOptions = { pdfPath: string; pageNumber: number; heightPx: number };
 
 const JPEG_QUALITY = 85;
-const PDFJS_DIRECTORY = path.dirname(require.resolve("pdfjs-dist/package.json"));
+const RGBA_CHANNEL_COUNT = 4;
 
 /** Returns the page `pageNumber` (1-based) of `pdfPath` as a JPEG. */
 export async function renderPageImage({
@@ -15,21 +14,20 @@ export async function renderPageImage({
   pageNumber,
   heightPx,
 }: PageImageOptions): Promise<Buffer> {
-  const data = new Uint8Array(await readFile(pdfPath));
-  const loadingTask = getDocument({
-    data,
-    standardFontDataUrl: `${PDFJS_DIRECTORY}/standard_fonts/`,
-    verbosity: VerbosityLevel.ERRORS,
-  });
+  const library = await PDFiumLibrary.init();
   try {
-    const document = await loadingTask.promise;
-    const page = await document.getPage(pageNumber);
-    const viewport = page.getViewport({ scale: heightPx / page.getViewport({ scale: 1 }).height });
-    const canvas = createCanvas(Math.round(viewport.width), heightPx);
-    // pdfjs-dist renders to this canvas under Node, but its types admit only the DOM canvas.
-    await page.render({ canvas: canvas as Canvas & HTMLCanvasElement, viewport }).promise;
-    return await canvas.encode("jpeg", JPEG_QUALITY);
+    const document = await library.loadDocument(await readFile(pdfPath));
+    const page = document.getPage(pageNumber - 1);
+    const { originalWidth, originalHeight } = page.getOriginalSize();
+    const size = {
+      width: Math.round((heightPx * originalWidth) / originalHeight),
+      height: heightPx,
+    };
+    const { data } = await page.render(size);
+    document.destroy();
+    const image = sharp(data, { raw: { ...size, channels: RGBA_CHANNEL_COUNT } });
+    return await image.jpeg({ quality: JPEG_QUALITY }).toBuffer();
   } finally {
-    await loadingTask.destroy();
+    library.destroy();
   }
 }

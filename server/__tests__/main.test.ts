@@ -1,7 +1,12 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { writeFileSync } from "node:fs";
+import https from "node:https";
+import path from "node:path";
 import { createInterface } from "node:readline";
 import { text } from "node:stream/consumers";
+
+import { generate } from "selfsigned";
 
 import { createSiteFixture, deleteSiteFixture, VALID_EVENT } from "./siteFixture";
 
@@ -13,9 +18,9 @@ afterAll(() => {
   deleteSiteFixture(contentDirectory);
 });
 
-function spawnServer(port = "0") {
+function spawnServer(environment = {}) {
   const child = spawn(process.execPath, ["--import", "tsx", "server/main.ts"], {
-    env: { PORT: port, CONTENT_DIRECTORY: contentDirectory },
+    env: { PORT: "0", CONTENT_DIRECTORY: contentDirectory, ...environment },
   });
   childProcesses.push(child);
   return child;
@@ -43,6 +48,23 @@ test("writes only events to stdout, as JSON lines", async () => {
   );
 });
 
+test("serves the manifest over HTTPS with the configured certificate", async () => {
+  const { cert, private: key } = await generate([{ name: "commonName", value: "localhost" }], {
+    keyType: "ec",
+    algorithm: "sha256",
+  });
+  const certPath = path.join(contentDirectory, "../cert.pem");
+  const keyPath = path.join(contentDirectory, "../key.pem");
+  writeFileSync(certPath, cert);
+  writeFileSync(keyPath, key);
+  const url = await waitForUrl(spawnServer({ TLS_CERT_FILE: certPath, TLS_KEY_FILE: keyPath }));
+
+  const request = https.get(`${url.origin}/manifest.json`, { ca: cert, servername: "localhost" });
+  const [response] = await once(request, "response");
+
+  expect(await text(response)).toBe('{"version":1}');
+});
+
 test("exits with code 0 on SIGTERM", async () => {
   const child = spawnServer();
   await waitForUrl(child);
@@ -55,7 +77,7 @@ test("exits with code 0 on SIGTERM", async () => {
 test("reports a busy port in one line and exits with code 1", async () => {
   const { port } = await waitForUrl(spawnServer());
 
-  const child = spawnServer(port);
+  const child = spawnServer({ PORT: port });
   const [errorOutput, [exitCode]] = await Promise.all([text(child.stderr), once(child, "exit")]);
 
   expect(exitCode).toBe(1);

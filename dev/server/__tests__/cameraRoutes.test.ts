@@ -1,14 +1,15 @@
-import { fork } from "node:child_process";
-import { once } from "node:events";
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { PDFDocument } from "pdf-lib";
 
+import { startFakeServer } from "@/dev/server/fakeServer";
+import { createPageRoutes } from "@/dev/server/pageRoutes";
+import { registerRecognitionRoutes } from "@/dev/server/recognitionRoutes";
 import { createSiteFixture, deleteSiteFixture } from "@/server/__tests__/siteFixture";
 
 const directory = createSiteFixture();
-let child, serverUrl;
+let server;
 
 beforeAll(async () => {
   const document = await PDFDocument.create();
@@ -18,20 +19,17 @@ beforeAll(async () => {
   mkdirSync(path.join(directory, "a1-1"));
   writeFileSync(path.join(directory, "a1-1/book.pdf"), await document.save());
 
-  child = fork(require.resolve("./serveCameraRoutes"), [directory], {
-    execArgv: ["--import", "tsx"],
-  });
-  [serverUrl] = await once(child, "message");
+  const plugins = [createPageRoutes(directory), registerRecognitionRoutes];
+  server = await startFakeServer({ contentDirectory: directory, plugins });
 });
 
 afterAll(async () => {
-  child.disconnect();
-  await once(child, "exit");
+  await server.stop();
   deleteSiteFixture(directory);
 });
 
 function postImage(image) {
-  return fetch(`${serverUrl}/dev/recognize`, {
+  return fetch(`${server.url}/dev/recognize`, {
     method: "POST",
     headers: { "content-type": "application/json" },
     body: JSON.stringify({ image }),
@@ -39,13 +37,13 @@ function postImage(image) {
 }
 
 test("returns a page's text as one text box", async () => {
-  const response = await fetch(`${serverUrl}/dev/pages/a1-1/2/text-boxes`);
+  const response = await fetch(`${server.url}/dev/pages/a1-1/2/text-boxes`);
 
   expect(await response.json()).toEqual([{ text: "Schule", x: 0, y: 0, width: 1, height: 1 }]);
 });
 
 test("recognizes a word and its position in a rendered page", async () => {
-  const imageResponse = await fetch(`${serverUrl}/dev/pages/a1-1/2/image.jpg`);
+  const imageResponse = await fetch(`${server.url}/dev/pages/a1-1/2/image.jpg`);
   const image = Buffer.from(await imageResponse.arrayBuffer());
 
   const response = await postImage(`data:image/jpeg;base64,${image.toString("base64")}`);
@@ -61,7 +59,7 @@ test.each([
   "b1-1/1/image.jpg",
   "..%2fsite%2fa1-1/1/text-boxes",
 ])("answers 404 for %s", async (pagePath) => {
-  const response = await fetch(`${serverUrl}/dev/pages/${pagePath}`);
+  const response = await fetch(`${server.url}/dev/pages/${pagePath}`);
 
   expect(response.status).toBe(404);
 });
