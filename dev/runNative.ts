@@ -1,7 +1,7 @@
 import { lanNetwork } from "lan-network";
 
-import { runCommand } from "@/scripts/sources/runCommand";
-import { SourceError } from "@/scripts/sources/SourceError";
+import { CommandError } from "@/scripts/command/CommandError";
+import { runCommand } from "@/scripts/command/runCommand";
 
 import { CONTENT_SERVER_PORT } from "./ports";
 import { startDevServer } from "./server/devServer";
@@ -10,7 +10,7 @@ import { runExpo } from "./server/runExpo";
 runCommand(async () => {
   const [platform, ...expoArguments] = process.argv.slice(2);
   if (platform !== "ios" && platform !== "android") {
-    throw new SourceError([`platform: expected ios or android, received "${platform}"`]);
+    throw new CommandError([`platform: expected ios or android, received "${platform}"`]);
   }
 
   // The Expo CLI selects Metro's address with the same package, so both use one interface.

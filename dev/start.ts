@@ -1,7 +1,7 @@
 import { parseArgs } from "node:util";
 
-import { runCommand } from "@/scripts/sources/runCommand";
-import { SourceError } from "@/scripts/sources/SourceError";
+import { CommandError } from "@/scripts/command/CommandError";
+import { runCommand } from "@/scripts/command/runCommand";
 
 import { METRO_PORT } from "./ports";
 import { assertPortAvailable } from "./server/assertPortAvailable";
@@ -14,7 +14,7 @@ const SLOW_RESPONSE_DELAY_MS = 3000;
 function readFaultOption(): string | undefined {
   const { fault } = parseArgs({ options: { fault: { type: "string" } } }).values;
   if (fault !== undefined && !FAULT_NAMES.includes(fault)) {
-    throw new SourceError([
+    throw new CommandError([
       `--fault: expected one of ${FAULT_NAMES.join(", ")}, received "${fault}"`,
     ]);
   }

@@ -1,6 +1,6 @@
 import which from "which";
 
-import { SourceError } from "@/scripts/sources/SourceError";
+import { CommandError } from "@/scripts/command/CommandError";
 
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 
@@ -11,7 +11,7 @@ export function findChromiumPath(): string {
     const executablePath = which.sync(command, { nothrow: true });
     if (executablePath) return executablePath;
   }
-  throw new SourceError([
+  throw new CommandError([
     `Chromium not found (tried ${commands.join(", ")}). Install it, or set CHROMIUM_PATH to its executable.`,
   ]);
 }

@@ -4,6 +4,8 @@ import { createSecureContext } from "node:tls";
 
 import { z } from "zod";
 
+import { OUTPUT_DIRECTORY } from "@/scripts/directories";
+
 import type { TlsCredentials } from "./contentServer";
 
 type Environment = Record<string, string | undefined>;
@@ -11,7 +13,6 @@ type ServerConfig = { port: number; host: string; contentDirectory: string; tls?
 
 const DEFAULT_PORT = "8080";
 const DEFAULT_HOST = "127.0.0.1";
-const DEFAULT_CONTENT_DIRECTORY = "dist/content";
 const MAX_PORT = 65_535;
 
 const portSchema = z.string().trim().regex(/^\d+$/).transform(Number).pipe(z.int().max(MAX_PORT));
@@ -56,9 +57,7 @@ export function readServerConfig(environment: Environment): ServerConfig {
   return {
     port: parsePort(environment.PORT || DEFAULT_PORT),
     host: environment.HOST || DEFAULT_HOST,
-    contentDirectory: resolveContentDirectory(
-      environment.CONTENT_DIRECTORY || DEFAULT_CONTENT_DIRECTORY,
-    ),
+    contentDirectory: resolveContentDirectory(environment.CONTENT_DIRECTORY || OUTPUT_DIRECTORY),
     tls: readTlsCredentials(environment),
   };
 }

@@ -1,13 +1,11 @@
 import { CONTENT_SERVER_PORT } from "@/dev/ports";
 import { buildContent } from "@/scripts/content/buildContent";
+import { OUTPUT_DIRECTORY, SOURCE_DIRECTORY } from "@/scripts/directories";
 
 import { assertPortAvailable } from "./assertPortAvailable";
 import { type FakeServer, startFakeServer } from "./fakeServer";
 import { createPageRoutes } from "./pageRoutes";
 import { registerRecognitionRoutes } from "./recognitionRoutes";
-
-const SOURCE_DIRECTORY = "content";
-const OUTPUT_DIRECTORY = "dist/content";
 
 /** Builds the content and serves it on every interface, so that a phone on the LAN can connect. */
 export async function startDevServer(): Promise<FakeServer> {

@@ -1,7 +1,7 @@
 import { existsSync, realpathSync } from "node:fs";
 import path from "node:path";
 
-import { SourceError } from "@/scripts/sources/SourceError";
+import { CommandError } from "@/scripts/command/CommandError";
 
 /** Resolves symbolic links, also where the end of `absolutePath` does not exist yet. */
 function resolveLinks(absolutePath: string): string {
@@ -14,7 +14,7 @@ export function assertSeparateDirectories(sourceDirectory: string, outputDirecto
     path.join(resolveLinks(path.resolve(directory)), path.sep),
   );
   if (sourcePrefix.startsWith(outputPrefix) || outputPrefix.startsWith(sourcePrefix)) {
-    throw new SourceError([
+    throw new CommandError([
       `${outputDirectory}: the output directory overlaps the source directory ${sourceDirectory}`,
     ]);
   }

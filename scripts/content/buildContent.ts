@@ -5,8 +5,8 @@ import type { ContentManifest, VolumeContent } from "@/src/data/contentSchemas";
 import { assertSeparateDirectories } from "./assertSeparateDirectories";
 import { compileCourse } from "./compileCourse";
 import { findPageWarnings } from "./findPageWarnings";
-import { updateRelease } from "./updateRelease";
-import { writeSite } from "./writeSite";
+import { computeRelease, writeRelease } from "./releaseFile";
+import { assertOutputWritable, writeSite } from "./writeSite";
 
 type BuildOptions = { sourceDirectory: string; outputDirectory: string };
 
@@ -17,7 +17,7 @@ export type BuildResult = {
   warnings: string[];
 };
 
-/** Writes the static site. Invalid sources throw a `SourceError` before the first write. */
+/** Writes the static site. A `CommandError` is thrown only before the first write. */
 export async function buildContent({
   sourceDirectory,
   outputDirectory,
@@ -28,8 +28,12 @@ export async function buildContent({
   const contents = compiledVolumes.map(({ content }) => content);
 
   const contentHash = hash("sha256", JSON.stringify({ volumes, contents }));
-  const { version, publishedAt } = await updateRelease(sourceDirectory, contentHash);
-  const manifest = { version, publishedAt, volumes };
+  const release = await computeRelease(sourceDirectory, contentHash);
+  const manifest = { version: release.version, publishedAt: release.publishedAt, volumes };
+  await assertOutputWritable(outputDirectory, compiledVolumes);
+
+  // Saving the version before publishing it ensures that no two contents share a version.
+  await writeRelease(sourceDirectory, release);
   await writeSite(outputDirectory, manifest, compiledVolumes);
   return { manifest, contents, warnings: findPageWarnings(compiledVolumes) };
 }

@@ -1,43 +1,39 @@
+import { assertNoErrors, collectErrors } from "@/scripts/command/CommandError";
 import { inspectCourse } from "@/scripts/sources/loadCourse";
-import { assertNoProblems, collectProblems } from "@/scripts/sources/SourceError";
 import type { VolumeSource } from "@/scripts/sources/sourceSchemas";
-import { MAX_VOLUME_JSON_BYTES } from "@/src/data/contentSchemas";
 
 import { type CompiledVolume, compileVolume, type VolumeInput } from "./compileVolume";
+import { findSizeErrors } from "./findSizeErrors";
 import { selectFingerprints } from "./fingerprints";
 import { readBook } from "./readBook";
 import { readVolumeMedia } from "./readVolumeMedia";
 
-async function readVolumeInput(source: VolumeSource): Promise<{ input?: VolumeInput; problems: string[] }> {
-  const bookProblems: string[] = [];
-  const mediaProblems: string[] = [];
+async function readVolumeInput(source: VolumeSource): Promise<{ input?: VolumeInput; errorMessages: string[] }> {
+  const bookErrors: string[] = [];
+  const mediaErrors: string[] = [];
   const [pageTexts, media] = await Promise.all([
-    collectProblems(readBook(source), bookProblems),
-    collectProblems(readVolumeMedia(source), mediaProblems),
+    collectErrors(readBook(source), bookErrors),
+    collectErrors(readVolumeMedia(source), mediaErrors),
   ]);
   const input = pageTexts && media ? { source, media, pageTexts } : undefined;
-  return { input, problems: [...bookProblems, ...mediaProblems] };
+  return { input, errorMessages: [...bookErrors, ...mediaErrors] };
 }
 
-function findSizeProblems({ source, content }: CompiledVolume): string[] {
-  const sizeBytes = Buffer.byteLength(JSON.stringify(content));
-  if (sizeBytes <= MAX_VOLUME_JSON_BYTES) return [];
-  return [
-    `${source.directory}: the volume's JSON has ${sizeBytes} bytes; a phone stores at most ${MAX_VOLUME_JSON_BYTES}`,
-  ];
-}
-
-/** Returns the published form of each volume, or throws a `SourceError`. Writes nothing. */
+/** Returns the published form of each volume, or throws a `CommandError`. Writes nothing. */
 export async function compileCourse(sourceDirectory: string): Promise<CompiledVolume[]> {
-  const { course, problems } = await inspectCourse(sourceDirectory);
+  const { course, errorMessages } = await inspectCourse(sourceDirectory);
   const results = await Promise.all(course.volumes.map(readVolumeInput));
-  assertNoProblems([...problems, ...results.flatMap((result) => result.problems)]);
+  assertNoErrors([...errorMessages, ...results.flatMap((result) => result.errorMessages)]);
   const inputs = results.flatMap(({ input }) => input ?? []);
 
-  const remainingFingerprints = selectFingerprints(inputs.flatMap((input) => input.pageTexts));
-  const volumes = inputs.map((input) =>
-    compileVolume(input, remainingFingerprints.splice(0, input.pageTexts.length), course.cast),
-  );
-  assertNoProblems(volumes.flatMap(findSizeProblems));
+  const fingerprints = selectFingerprints(inputs.flatMap((input) => input.pageTexts));
+  const volumes: CompiledVolume[] = [];
+  let pageOffset = 0;
+  for (const input of inputs) {
+    const endOffset = pageOffset + input.pageTexts.length;
+    volumes.push(compileVolume(input, fingerprints.slice(pageOffset, endOffset), course.cast));
+    pageOffset = endOffset;
+  }
+  assertNoErrors(volumes.flatMap(findSizeErrors));
   return volumes;
 }

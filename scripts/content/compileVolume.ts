@@ -1,8 +1,8 @@
 import keyBy from "lodash/keyBy";
 import sumBy from "lodash/sumBy";
 
-import { listTrackIds } from "@/scripts/sources/listTrackIds";
 import type { Speaker, VolumeSource } from "@/scripts/sources/sourceSchemas";
+import { listTrackIds } from "@/scripts/sources/sourceSelectors";
 import type { Page, Volume, VolumeContent } from "@/src/data/contentSchemas";
 
 import {

@@ -1,17 +1,11 @@
-import keyBy from "lodash/keyBy";
-
 import type {
   ModuleSource,
-  QuestionSource,
   Speaker,
 } from "@/scripts/sources/sourceSchemas";
+import { indexSpeakers, listQuestions } from "@/scripts/sources/sourceSelectors";
 import type { AudioExercise, Module, QuizQuestion, Video, Word } from "@/src/data/contentSchemas";
 
 import type { VolumeMedia } from "./readVolumeMedia";
-
-function listQuestions(module: ModuleSource): QuestionSource[] {
-  return module.selfChecks.flatMap(({ questions }) => questions);
-}
 
 export function createModule(module: ModuleSource, media: VolumeMedia, volumeId: string): Module {
   return {
@@ -53,7 +47,7 @@ export function createAudioExercises(
   media: VolumeMedia,
   cast: Speaker[],
 ): Omit<AudioExercise, "trackNumber">[] {
-  const speakersById = keyBy([...cast, ...module.guests], "id");
+  const speakersById = indexSpeakers(cast, module);
   return module.audioExercises.map(({ id, title, lines }) => {
     const { url, durationSec } = media.getFile("exerciseAudio", id);
     const subtitleUrl = media.getOptionalFile("exerciseSubtitles", id)?.url;

@@ -1,6 +1,6 @@
 import { Piscina } from "piscina";
 
-import { SourceError } from "@/scripts/sources/SourceError";
+import { CommandError } from "@/scripts/command/CommandError";
 import { readSourceFile } from "@/scripts/sources/sourceFiles";
 
 /** Keeps the worker between the volumes of one build. An idle worker does not delay the exit. */
@@ -19,6 +19,6 @@ const workerPool = new Piscina<Uint8Array, string[]>({
 /** Returns the text of each page of `pdfPath`. */
 export async function extractPageTexts(pdfPath: string): Promise<string[]> {
   return workerPool.run(await readSourceFile(pdfPath)).catch(({ message }: Error) => {
-    throw new SourceError([`${pdfPath}: is not a readable PDF (${message})`]);
+    throw new CommandError([`${pdfPath}: is not a readable PDF (${message})`]);
   });
 }

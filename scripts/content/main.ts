@@ -1,6 +1,7 @@
 import { parseArgs } from "node:util";
 
-import { runCommand } from "@/scripts/sources/runCommand";
+import { runCommand } from "@/scripts/command/runCommand";
+import { OUTPUT_DIRECTORY, SOURCE_DIRECTORY } from "@/scripts/directories";
 
 import { buildContent } from "./buildContent";
 import { formatTotals } from "./formatTotals";
@@ -8,8 +9,8 @@ import { formatTotals } from "./formatTotals";
 runCommand(async () => {
   const { values } = parseArgs({
     options: {
-      source: { type: "string", default: "content" },
-      output: { type: "string", default: "dist/content" },
+      source: { type: "string", default: SOURCE_DIRECTORY },
+      output: { type: "string", default: OUTPUT_DIRECTORY },
     },
   });
   const result = await buildContent({

@@ -1,6 +1,6 @@
+import { assertNoErrors } from "@/scripts/command/CommandError";
 import { getBookPath } from "@/scripts/sources/mediaPaths";
 import { formatIssues } from "@/scripts/sources/readYamlFile";
-import { assertNoProblems } from "@/scripts/sources/SourceError";
 import type { ModuleSource, VolumeSource } from "@/scripts/sources/sourceSchemas";
 
 import { extractPageTexts } from "./extractPageTexts";
@@ -17,10 +17,10 @@ function findPagesBeyondBook(module: ModuleSource, pageCount: number): string[] 
 export async function readBook(volume: VolumeSource): Promise<string[]> {
   const bookPath = getBookPath(volume);
   const pageTexts = await extractPageTexts(bookPath);
-  const problems = volume.modules.flatMap((module) => findPagesBeyondBook(module, pageTexts.length));
+  const errorMessages = volume.modules.flatMap((module) => findPagesBeyondBook(module, pageTexts.length));
   if (pageTexts.every((text) => text === "")) {
-    problems.push(`${bookPath}: has no text; export it with a text layer, not as images`);
+    errorMessages.push(`${bookPath}: has no text; export it with a text layer, not as images`);
   }
-  assertNoProblems(problems);
+  assertNoErrors(errorMessages);
   return pageTexts;
 }

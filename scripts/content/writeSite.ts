@@ -5,7 +5,7 @@ import difference from "lodash/difference";
 import union from "lodash/union";
 import writeFileAtomic from "write-file-atomic";
 
-import { assertNoProblems } from "@/scripts/sources/SourceError";
+import { assertNoErrors } from "@/scripts/command/CommandError";
 import { readTextLines } from "@/scripts/sources/sourceFiles";
 import type { ContentManifest } from "@/src/data/contentSchemas";
 
@@ -20,17 +20,24 @@ function getVolumePath(volume: CompiledVolume): string {
   return `volumes/${volume.source.id}/content.json`;
 }
 
+function listSitePaths(volumes: CompiledVolume[]): string[] {
+  const mediaPaths = volumes.flatMap(({ media }) => media.files.map(({ url }) => url));
+  return [...mediaPaths, ...volumes.map(getVolumePath), MANIFEST_PATH];
+}
+
 async function readBuildRecord(outputDirectory: string): Promise<string[]> {
   const recordPath = path.join(outputDirectory, BUILD_RECORD_PATH);
   const paths = existsSync(recordPath) ? await readTextLines(recordPath) : [];
   const invalidPaths = paths.filter((entry) => !RECORDED_PATH_PATTERN.test(entry));
-  assertNoProblems(invalidPaths.map((entry) => `${recordPath}: invalid path "${entry}"`));
+  assertNoErrors(invalidPaths.map((entry) => `${recordPath}: invalid path "${entry}"`));
   return paths;
 }
 
-function assertPathsUnused(outputDirectory: string, relativePaths: string[]): void {
-  assertNoProblems(
-    relativePaths
+/** Throws a `CommandError` if `writeSite` would replace or delete a file that no build wrote. */
+export async function assertOutputWritable(outputDirectory: string, volumes: CompiledVolume[]): Promise<void> {
+  const previousPaths = await readBuildRecord(outputDirectory);
+  assertNoErrors(
+    difference(listSitePaths(volumes), previousPaths)
       .map((relativePath) => path.join(outputDirectory, relativePath))
       .filter((filePath) => existsSync(filePath))
       .map((filePath) => `${filePath}: the build did not write this file and does not replace it`),
@@ -56,14 +63,12 @@ export async function writeSite(
 ): Promise<void> {
   const writeText = (relativePath: string, text: string): void =>
     writeIfChanged(path.join(outputDirectory, relativePath), Buffer.from(text));
-  const mediaFiles = volumes.flatMap(({ media }) => media.files);
-  const paths = [...mediaFiles.map(({ url }) => url), ...volumes.map(getVolumePath), MANIFEST_PATH];
+  const paths = listSitePaths(volumes);
   const previousPaths = await readBuildRecord(outputDirectory);
-  assertPathsUnused(outputDirectory, difference(paths, previousPaths));
 
   // Recording first lets the next build replace or delete the files of an interrupted one.
   writeText(BUILD_RECORD_PATH, union(paths, previousPaths).join("\n"));
-  for (const { url, sourcePath } of mediaFiles) {
+  for (const { url, sourcePath } of volumes.flatMap(({ media }) => media.files)) {
     writeIfChanged(path.join(outputDirectory, url), readFileSync(sourcePath));
   }
   for (const volume of volumes) {

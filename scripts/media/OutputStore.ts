@@ -5,7 +5,7 @@ import attempt from "lodash/attempt";
 import sortBy from "lodash/sortBy";
 import { z } from "zod";
 
-import { SourceError } from "@/scripts/sources/SourceError";
+import { CommandError } from "@/scripts/command/CommandError";
 
 import { computeHash, writeFileAtomically } from "./files";
 
@@ -70,7 +70,7 @@ export class OutputStore {
       attempt(JSON.parse, readFileSync(this.recordsPath, "utf8")),
     );
     if (data) return data;
-    throw new SourceError([
+    throw new CommandError([
       `${this.recordsPath}: invalid content; restore it from version control`,
     ]);
   }

@@ -1,9 +1,11 @@
-import { existsSync, readFileSync } from "node:fs";
+import { existsSync } from "node:fs";
 import path from "node:path";
 
 import { icons as notoIconSet } from "@iconify-json/noto";
 
-import { SourceError } from "@/scripts/sources/SourceError";
+import { CommandError } from "@/scripts/command/CommandError";
+
+import { readNormalizedText } from "./files";
 
 /** Returns the SVG source of `picture`, a `noto:<name>` or `own:<name>` reference. */
 export function readPictureSvg(sourceDirectory: string, picture: string): string {
@@ -14,19 +16,15 @@ export function readPictureSvg(sourceDirectory: string, picture: string): string
 function readNotoSvg(name: string): string {
   const { icons, aliases, width, height } = notoIconSet;
   const body = icons[aliases?.[name]?.parent ?? name]?.body;
-  if (!body) throw new SourceError([`unknown picture "noto:${name}": no Noto Emoji has that name`]);
+  if (!body)
+    throw new CommandError([`unknown picture "noto:${name}": no Noto Emoji has that name`]);
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">${body}</svg>`;
 }
 
 function readOwnSvg(sourceDirectory: string, name: string): string {
   const filePath = path.join(sourceDirectory, "artwork", `${name}.svg`);
   if (!existsSync(filePath)) {
-    throw new SourceError([`unknown picture "own:${name}": ${filePath} does not exist`]);
+    throw new CommandError([`unknown picture "own:${name}": ${filePath} does not exist`]);
   }
-  return readHashedText(filePath);
-}
-
-/** Reads a text file that is a job input. Git may check it out with CRLF, which changes its hash. */
-export function readHashedText(filePath: string): string {
-  return readFileSync(filePath, "utf8").replaceAll("\r\n", "\n");
+  return readNormalizedText(filePath);
 }

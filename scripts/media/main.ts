@@ -1,6 +1,6 @@
+import { CommandError } from "@/scripts/command/CommandError";
+import { runCommand } from "@/scripts/command/runCommand";
 import { loadCourse } from "@/scripts/sources/loadCourse";
-import { runCommand } from "@/scripts/sources/runCommand";
-import { SourceError } from "@/scripts/sources/SourceError";
 import type { CourseSource } from "@/scripts/sources/sourceSchemas";
 
 import { createLazyBrowser, type LazyBrowser } from "./lazyBrowser";
@@ -14,7 +14,7 @@ import { createSynthesizer } from "./speech/synthesizer";
 
 function assertModuleExists({ volumes }: CourseSource, moduleNumber: number): void {
   if (volumes.some(({ modules }) => modules.some(({ number }) => number === moduleNumber))) return;
-  throw new SourceError([`--module: no selected volume has a module ${moduleNumber}`]);
+  throw new CommandError([`--module: no selected volume has a module ${moduleNumber}`]);
 }
 
 async function renderVolume(
@@ -45,11 +45,11 @@ runCommand(async () => {
   const course = await loadCourse(sourceDirectory, volumeIds);
   if (filter.moduleNumber) assertModuleExists(course, filter.moduleNumber);
   const applyLexicon = await loadLexicon(sourceDirectory);
-  const synthesize = createSynthesizer();
+  const synthesizeSpeech = createSynthesizer();
   const browser = createLazyBrowser();
   try {
     for (const volume of course.volumes) {
-      await renderVolume({ course, volume, applyLexicon, synthesize }, filter, browser);
+      await renderVolume({ course, volume, applyLexicon, synthesizeSpeech }, filter, browser);
     }
   } finally {
     await browser.close();

@@ -1,20 +1,19 @@
-import keyBy from "lodash/keyBy";
-
 import type {
   CourseSource,
   ModuleSource,
   Speaker,
   VolumeSource,
 } from "@/scripts/sources/sourceSchemas";
+import { indexSpeakers } from "@/scripts/sources/sourceSelectors";
 
 import type { ApplyLexicon } from "./speech/lexicon";
-import type { Synthesize } from "./speech/synthesizer";
+import type { SynthesizeSpeech } from "./speech/synthesizer";
 
 export type VolumeContext = {
   course: CourseSource;
   volume: VolumeSource;
   applyLexicon: ApplyLexicon;
-  synthesize: Synthesize;
+  synthesizeSpeech: SynthesizeSpeech;
 };
 
 /** `speakersById` holds the cast and the module's guests. */
@@ -24,6 +23,6 @@ export type ModuleContext = VolumeContext & {
 };
 
 export function createModuleContext(context: VolumeContext, module: ModuleSource): ModuleContext {
-  const speakersById = keyBy([...context.course.cast, ...module.guests], "id");
+  const speakersById = indexSpeakers(context.course.cast, module);
   return { ...context, module, speakersById };
 }

@@ -2,7 +2,8 @@ import { parseArgs } from "node:util";
 
 import { z } from "zod";
 
-import { SourceError } from "@/scripts/sources/SourceError";
+import { CommandError } from "@/scripts/command/CommandError";
+import { SOURCE_DIRECTORY } from "@/scripts/directories";
 
 export const JOB_GROUPS = ["pictures", "speech", "videos", "book"] as const;
 
@@ -12,7 +13,7 @@ type RenderOptions = { sourceDirectory: string; volumeIds?: string[]; filter: Jo
 
 const valuesSchema = z
   .object({
-    source: z.string().default("content"),
+    source: z.string().default(SOURCE_DIRECTORY),
     volume: z.array(z.string()).optional(),
     module: z.coerce.number("expected a module number").int().positive().optional(),
     only: z.enum(JOB_GROUPS).optional(),
@@ -34,7 +35,7 @@ export function parseOptions(args: string[]): RenderOptions {
   });
   const { data, error } = valuesSchema.safeParse(values);
   if (error) {
-    throw new SourceError(error.issues.map(({ path, message }) => `--${path.join()}: ${message}`));
+    throw new CommandError(error.issues.map(({ path, message }) => `--${path.join()}: ${message}`));
   }
   const filter = { moduleNumber: data.module, group: data.only };
   return { sourceDirectory: data.source, volumeIds: data.volume, filter };

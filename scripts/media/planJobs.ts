@@ -2,11 +2,11 @@ import path from "node:path";
 
 import pick from "lodash/pick";
 
-import { assertNoProblems } from "@/scripts/sources/SourceError";
+import { assertNoErrors } from "@/scripts/command/CommandError";
 import type { ModuleSource } from "@/scripts/sources/sourceSchemas";
 
 import { createBookJob } from "./book/bookJob";
-import { findPictureProblems } from "./findPictureProblems";
+import { findPictureErrors } from "./findPictureErrors";
 import { createModuleContext, type VolumeContext } from "./moduleContext";
 import { JOB_GROUPS, type JobFilter, type JobGroup } from "./options";
 import { createPictureJobs } from "./pictureJobs";
@@ -20,7 +20,7 @@ export async function planJobs(context: VolumeContext, filter: JobFilter): Promi
   const { moduleNumber, group } = filter;
   const modules = volume.modules.filter(({ number }) => !moduleNumber || number === moduleNumber);
   if (modules.length === 0) return [];
-  await validatePictures(context, modules);
+  await assertValidPictures(context, modules);
 
   const moduleContexts = modules.map((module) => createModuleContext(context, module));
   const words = modules.flatMap((module) => module.words);
@@ -37,16 +37,16 @@ export async function planJobs(context: VolumeContext, filter: JobFilter): Promi
   return (group ? [group] : JOB_GROUPS).flatMap((name) => jobFactories[name]());
 }
 
-async function validatePictures(
+async function assertValidPictures(
   { course, volume }: VolumeContext,
   modules: ModuleSource[],
 ): Promise<void> {
   const { directory, cast } = course;
   const volumeFilePath = path.join(volume.directory, "volume.yaml");
-  const problems = await Promise.all([
-    findPictureProblems(directory, path.join(directory, "cast.yaml"), cast),
-    findPictureProblems(directory, volumeFilePath, pick(volume, "picture")),
-    ...modules.map((module) => findPictureProblems(directory, module.filePath, module)),
+  const errorMessages = await Promise.all([
+    findPictureErrors(directory, path.join(directory, "cast.yaml"), cast),
+    findPictureErrors(directory, volumeFilePath, pick(volume, "picture")),
+    ...modules.map((module) => findPictureErrors(directory, module.filePath, module)),
   ]);
-  assertNoProblems(problems.flat());
+  assertNoErrors(errorMessages.flat());
 }

@@ -1,27 +1,17 @@
+import { assertNoErrors, CommandError } from "@/scripts/command/CommandError";
+import { runCommand } from "@/scripts/command/runCommand";
+
 import { findViolations } from "./exportRules";
 import { readExport } from "./readExport";
 
-function checkExport(exportDirectory: string | undefined): void {
+runCommand(async () => {
+  const exportDirectory = process.argv[2];
   if (!exportDirectory) {
-    throw new Error("Usage: tsx scripts/release/checkExport.ts <exportDirectory>");
+    throw new CommandError(["Usage: tsx scripts/release/checkExport.ts <exportDirectory>"]);
   }
-  const platformExports = [
-    readExport(exportDirectory, "ios"),
-    readExport(exportDirectory, "android"),
-  ];
+  const platformExports = readExport(exportDirectory);
   for (const { platform, bundleBytes, assetBytes, totalBytes } of platformExports) {
     console.log(`${platform}: bundle ${bundleBytes} + assets ${assetBytes} = ${totalBytes} bytes`);
   }
-
-  const violations = platformExports.flatMap(findViolations);
-  if (violations.length > 0) {
-    throw new Error(violations.join("\n"));
-  }
-}
-
-try {
-  checkExport(process.argv[2]);
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+  assertNoErrors(platformExports.flatMap(findViolations));
+});

@@ -4,6 +4,9 @@ import path from "node:path";
 import sumBy from "lodash/sumBy";
 import { z } from "zod";
 
+import { CommandError } from "@/scripts/command/CommandError";
+
+const PLATFORMS = ["ios", "android"] as const;
 const HERMES_MAGIC_NUMBER = Buffer.from("c61fbc03c103191f", "hex");
 
 const metadataSchema = z.object({
@@ -14,7 +17,7 @@ const metadataSchema = z.object({
 });
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
-type Platform = "ios" | "android";
+type Platform = (typeof PLATFORMS)[number];
 
 export type PlatformExport = {
   platform: Platform;
@@ -25,12 +28,11 @@ export type PlatformExport = {
   sourcePaths: string[];
 };
 
-/** Reads one platform of an `expo export --source-maps`. Throws if any of its files is missing. */
-export function readExport(exportDirectory: string, platform: Platform): PlatformExport {
+function readPlatformExport(exportDirectory: string, platform: Platform): PlatformExport {
   function readFile(relativePath: string): Buffer {
     const filePath = path.join(exportDirectory, relativePath);
     if (!existsSync(filePath)) {
-      throw new Error(`${platform}: missing file ${filePath}`);
+      throw new CommandError([`${platform}: missing file ${filePath}`]);
     }
     return readFileSync(filePath);
   }
@@ -41,11 +43,11 @@ export function readExport(exportDirectory: string, platform: Platform): Platfor
 
   const files = metadataSchema.parse(readJson("metadata.json")).fileMetadata[platform];
   if (!files) {
-    throw new Error(`${platform}: metadata.json lists no bundle`);
+    throw new CommandError([`${platform}: metadata.json lists no bundle`]);
   }
   const bundle = readFile(files.bundle);
   if (!bundle.subarray(0, HERMES_MAGIC_NUMBER.length).equals(HERMES_MAGIC_NUMBER)) {
-    throw new Error(`${platform}: ${files.bundle} is not Hermes bytecode`);
+    throw new CommandError([`${platform}: ${files.bundle} is not Hermes bytecode`]);
   }
   const assetBytes = sumBy(files.assets, (asset) => readFile(asset.path).length);
 
@@ -56,4 +58,9 @@ export function readExport(exportDirectory: string, platform: Platform): Platfor
     totalBytes: bundle.length + assetBytes,
     sourcePaths: sourceMapSchema.parse(readJson(`${files.bundle}.map`)).sources,
   };
+}
+
+/** Reads both platforms of an `expo export --source-maps`. Throws if any of its files is missing. */
+export function readExport(exportDirectory: string): PlatformExport[] {
+  return PLATFORMS.map((platform) => readPlatformExport(exportDirectory, platform));
 }

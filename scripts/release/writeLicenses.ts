@@ -2,16 +2,17 @@ import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import sortBy from "lodash/sortBy";
-import uniq from "lodash/uniq";
 import uniqBy from "lodash/uniqBy";
 import { z } from "zod";
 
-import { readExport } from "./readExport";
+import { runCommand } from "@/scripts/command/runCommand";
 
+import { listPackageDirectories } from "./listPackageDirectories";
+
+const DEFAULT_EXPORT_DIRECTORY = "dist/app";
 const OUTPUT_PATH = "assets/licenses.json";
 const APACHE_LICENSE_PATH = "modules/text-recognizer/android/src/main/assets/tessdata/LICENSE";
 const FONT_LICENSE_PATH = "assets/fonts/OFL.txt";
-const PACKAGE_DIRECTORY_PATTERN = /^\/(.*node_modules\/(@[^/]+\/)?[^/]+)/;
 
 const packageSchema = z.object({ name: z.string(), license: z.string() });
 
@@ -57,14 +58,9 @@ function listAssetLicenses(): LicenseEntry[] {
   ];
 }
 
-function writeLicenses(exportDirectory: string = "dist/app"): void {
-  const { sourcePaths } = readExport(exportDirectory, "android");
-  const directories = sourcePaths.flatMap(
-    (sourcePath) => sourcePath.match(PACKAGE_DIRECTORY_PATTERN)?.[1] ?? [],
-  );
-  const packageLicenses = uniqBy(uniq(directories).sort().map(readPackageLicense), "name");
+runCommand(async () => {
+  const directories = listPackageDirectories(process.argv[2] ?? DEFAULT_EXPORT_DIRECTORY);
+  const packageLicenses = uniqBy(directories.map(readPackageLicense), "name");
   const licenses = [...listAssetLicenses(), ...sortBy(packageLicenses, "name")];
   writeFileSync(OUTPUT_PATH, `${JSON.stringify(licenses, null, 2)}\n`);
-}
-
-writeLicenses(process.argv[2]);
+});

@@ -7,18 +7,18 @@ type UniqueField = { key: string; source: FieldLocator; path: FieldPath };
 
 function findDuplicates(fields: UniqueField[]): string[] {
   const firstFields = new Map<string, UniqueField>();
-  const problems: string[] = [];
+  const errorMessages: string[] = [];
   for (const field of fields) {
     const first = firstFields.get(field.key);
     if (first) {
       const location = field.source.formatLocation(field.path);
       const firstLocation = first.source.formatLocation(first.path);
-      problems.push(`${location}: duplicate ${field.key} (first at ${firstLocation})`);
+      errorMessages.push(`${location}: duplicate ${field.key} (first at ${firstLocation})`);
     } else {
       firstFields.set(field.key, field);
     }
   }
-  return problems;
+  return errorMessages;
 }
 
 function listIdFields(source: ModuleSource): UniqueField[] {

@@ -4,10 +4,11 @@ import difference from "lodash/difference";
 import sortBy from "lodash/sortBy";
 import uniq from "lodash/uniq";
 
+import { assertNoErrors, collectErrors, CommandError } from "@/scripts/command/CommandError";
+
 import { findDuplicateCodes, findDuplicateRecords, findDuplicateSpeakers } from "./findDuplicates";
 import { isVolumeDirectory, loadVolume } from "./loadVolume";
 import { formatIssues, readYamlFile, type YamlFile } from "./readYamlFile";
-import { assertNoProblems, collectProblems, SourceError } from "./SourceError";
 import { listVisibleNames } from "./sourceFiles";
 import {
   castSchema,
@@ -24,9 +25,9 @@ async function selectVolumeIds(sourceDirectory: string, volumeIds?: string[]): P
   const names = await listVisibleNames(sourceDirectory);
   const availableIds = names.filter((name) => isVolumeDirectory(path.join(sourceDirectory, name)));
   if (availableIds.length === 0) {
-    throw new SourceError([`${sourceDirectory}: expected at least one <volume id>/volume.yaml`]);
+    throw new CommandError([`${sourceDirectory}: expected at least one <volume id>/volume.yaml`]);
   }
-  assertNoProblems(
+  assertNoErrors(
     difference(volumeIds, availableIds).map(
       (id) => `${sourceDirectory}: unknown volume "${id}"; expected ${availableIds.join(", ")}`,
     ),
@@ -34,65 +35,65 @@ async function selectVolumeIds(sourceDirectory: string, volumeIds?: string[]): P
   return uniq(volumeIds ?? availableIds);
 }
 
-function findModuleProblems(module: ModuleSource): string[] {
+function findModuleErrors(module: ModuleSource): string[] {
   return formatIssues(module, [...validateReferences(module), ...validateQuestions(module)]);
 }
 
-function findSpeakerProblems(
+function findSpeakerErrors(
   castFile: YamlFile<Speaker[]>,
   volumes: VolumeSource[],
   modules: ModuleSource[],
 ): string[] {
-  const volumeProblems = volumes.flatMap((volume) => {
+  const volumeErrors = volumes.flatMap((volume) => {
     const references = listSpeakerReferences(volume.introductions, ["introductions"]);
     return formatIssues(volume, findUnknownIds(references, castFile.data));
   });
-  const moduleProblems = modules.flatMap((module) => [
+  const moduleErrors = modules.flatMap((module) => [
     ...findDuplicateSpeakers(castFile, module),
     ...formatIssues(module, validateSpeakers(module, castFile.data)),
   ]);
   // Every module reports a duplicate within the cast.
-  return uniq([...volumeProblems, ...moduleProblems]);
+  return uniq([...volumeErrors, ...moduleErrors]);
 }
 
-/** Returns the problems of all files, and a course of the files that satisfy their schemas. */
+/** Returns the errors of all files, and a course of the files that satisfy their schemas. */
 export async function inspectCourse(
   sourceDirectory: string,
   volumeIds?: string[],
-): Promise<{ course: CourseSource; problems: string[] }> {
+): Promise<{ course: CourseSource; errorMessages: string[] }> {
   const selectedIds = await selectVolumeIds(sourceDirectory, volumeIds);
   const loadedVolumes = await Promise.all(
     selectedIds.map((id) => loadVolume(path.join(sourceDirectory, id))),
   );
   const volumes = loadedVolumes.flatMap((loaded) => loaded.volume ?? []);
   const modules = loadedVolumes.flatMap((loaded) => loaded.modules);
-  const problems = [
-    ...loadedVolumes.flatMap((loaded) => loaded.problems),
-    ...modules.flatMap(findModuleProblems),
+  const errorMessages = [
+    ...loadedVolumes.flatMap((loaded) => loaded.errorMessages),
+    ...modules.flatMap(findModuleErrors),
     ...findDuplicateCodes(volumes),
     ...findDuplicateRecords(modules),
   ];
 
   const castPath = path.join(sourceDirectory, "cast.yaml");
-  const castFile = await collectProblems(readYamlFile(castPath, castSchema), problems);
-  if (castFile) problems.push(...findSpeakerProblems(castFile, volumes, modules));
+  const castFile = await collectErrors(readYamlFile(castPath, castSchema), errorMessages);
+  if (castFile) errorMessages.push(...findSpeakerErrors(castFile, volumes, modules));
 
   const cast = castFile?.data ?? [];
   return {
     course: { directory: sourceDirectory, cast, volumes: sortBy(volumes, "code") },
-    problems,
+    errorMessages,
   };
 }
 
 /**
  * Returns the validated course in `sourceDirectory` with its volumes sorted by code, or throws one
- * `SourceError` with the problems of all files. `volumeIds` limits loading to those volumes.
+ * `CommandError` with the errors of all files. `volumeIds` limits loading to those volumes.
  */
 export async function loadCourse(
   sourceDirectory: string,
   volumeIds?: string[],
 ): Promise<CourseSource> {
-  const { course, problems } = await inspectCourse(sourceDirectory, volumeIds);
-  assertNoProblems(problems);
+  const { course, errorMessages } = await inspectCourse(sourceDirectory, volumeIds);
+  assertNoErrors(errorMessages);
   return course;
 }

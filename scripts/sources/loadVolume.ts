@@ -3,11 +3,11 @@ import path from "node:path";
 
 import sortBy from "lodash/sortBy";
 
+import { collectErrors } from "@/scripts/command/CommandError";
 import { idSchema } from "@/src/data/contentSchemas";
 
 import { findDuplicateNumbers } from "./findDuplicates";
 import { readYamlFile } from "./readYamlFile";
-import { collectProblems } from "./SourceError";
 import { listVisibleNames } from "./sourceFiles";
 import {
   type ModuleSource,
@@ -23,7 +23,7 @@ const MODULES_DIRECTORY_NAME = "modules";
 type LoadedVolume = {
   volume?: VolumeSource;
   modules: ModuleSource[];
-  problems: string[];
+  errorMessages: string[];
 };
 
 export function isVolumeDirectory(directory: string): boolean {
@@ -32,18 +32,19 @@ export function isVolumeDirectory(directory: string): boolean {
   );
 }
 
-async function loadModules(directory: string, problems: string[]): Promise<ModuleSource[]> {
-  const fileNames = await collectProblems(listVisibleNames(directory), problems);
-  if (fileNames?.length === 0) problems.push(`${directory}: expected at least one module file`);
+async function loadModules(directory: string, errorMessages: string[]): Promise<ModuleSource[]> {
+  const fileNames = await collectErrors(listVisibleNames(directory), errorMessages);
+  if (fileNames?.length === 0)
+    errorMessages.push(`${directory}: expected at least one module file`);
 
   const modules: ModuleSource[] = [];
   for (const fileName of fileNames ?? []) {
     const filePath = path.join(directory, fileName);
     if (path.extname(fileName) !== ".yaml") {
-      problems.push(`${filePath}: expected the file extension .yaml`);
+      errorMessages.push(`${filePath}: expected the file extension .yaml`);
       continue;
     }
-    const file = await collectProblems(readYamlFile(filePath, moduleSourceSchema), problems);
+    const file = await collectErrors(readYamlFile(filePath, moduleSourceSchema), errorMessages);
     if (file) modules.push({ ...file.data, formatLocation: file.formatLocation, filePath });
   }
   return sortBy(modules, "number");
@@ -52,12 +53,12 @@ async function loadModules(directory: string, problems: string[]): Promise<Modul
 export async function loadVolume(directory: string): Promise<LoadedVolume> {
   const id = path.basename(directory);
   const idIssues = idSchema.safeParse(id).error?.issues ?? [];
-  const problems = idIssues.map(({ message }) => `${directory}: directory name: ${message}`);
+  const errorMessages = idIssues.map(({ message }) => `${directory}: directory name: ${message}`);
 
   const filePath = path.join(directory, VOLUME_FILE_NAME);
-  const file = await collectProblems(readYamlFile(filePath, volumeSourceSchema), problems);
-  const modules = await loadModules(path.join(directory, MODULES_DIRECTORY_NAME), problems);
-  problems.push(...findDuplicateNumbers(modules));
+  const file = await collectErrors(readYamlFile(filePath, volumeSourceSchema), errorMessages);
+  const modules = await loadModules(path.join(directory, MODULES_DIRECTORY_NAME), errorMessages);
+  errorMessages.push(...findDuplicateNumbers(modules));
 
   const volume = file && {
     ...file.data,
@@ -66,5 +67,5 @@ export async function loadVolume(directory: string): Promise<LoadedVolume> {
     directory,
     modules,
   };
-  return { volume, modules, problems };
+  return { volume, modules, errorMessages };
 }

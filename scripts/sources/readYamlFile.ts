@@ -1,7 +1,8 @@
 import { type Document, isNode, isScalar, LineCounter, parseDocument, visit } from "yaml";
 import { z } from "zod";
 
-import { assertNoProblems, SourceError } from "./SourceError";
+import { assertNoErrors, CommandError } from "@/scripts/command/CommandError";
+
 import { readTextFile } from "./sourceFiles";
 
 export type FieldPath = PropertyKey[];
@@ -73,7 +74,7 @@ export function formatIssues({ formatLocation }: FieldLocator, issues: FieldIssu
   return issues.map(({ path, message }) => `${formatLocation(path)}: ${message}`);
 }
 
-/** Throws a `SourceError` with every syntax error of `filePath`, or else every `schema` violation. */
+/** Throws a `CommandError` with every syntax error of `filePath`, or else every `schema` violation. */
 export async function readYamlFile<Data>(
   filePath: string,
   schema: z.ZodType<Data>,
@@ -87,16 +88,16 @@ export async function readYamlFile<Data>(
   const formatLocation = (path: FieldPath): string =>
     `${formatLine(findOffset(document, path))}: ${z.core.toDotPath(path) || "document"}`;
 
-  assertNoProblems(
+  assertNoErrors(
     findSyntaxErrors(document).map(
       ({ offset, message }) => `${formatLine(offset)}: invalid YAML: ${message}`,
     ),
   );
-  if (!document.contents) throw new SourceError([`${filePath}: is empty`]);
+  if (!document.contents) throw new CommandError([`${filePath}: is empty`]);
   const result = validateDocument(document, schema);
   if (!result.success) {
     const issues = result.error.issues.flatMap(convertSchemaIssue);
-    throw new SourceError(formatIssues({ formatLocation }, issues));
+    throw new CommandError(formatIssues({ formatLocation }, issues));
   }
   return { data: result.data, formatLocation };
 }

@@ -4,6 +4,8 @@ import { idSchema } from "@/src/data/contentSchemas";
 
 import { markedTextSchema, pictureSchema, textSchema } from "./fieldSchemas";
 
+const MAX_TABLE_ROW_COUNT = 6;
+
 /** One narrated sentence or two, and one subtitle cue. The step's item appears as it is spoken. */
 const stepSchema = z.strictObject({ say: textSchema, speaker: idSchema.default("fips") });
 
@@ -26,13 +28,19 @@ const cardsSceneSchema = z.strictObject({
     .max(4),
 });
 
-/** A table of up to six rows. A step without a `row` comments on the table so far. */
+/** A step without a `row` comments on the table so far. */
 const tableSceneSchema = z.strictObject({
   layout: z.literal("table"),
   heading: markedTextSchema,
   picture: pictureSchema.optional(),
   columns: z.array(markedTextSchema).optional(),
-  steps: z.array(stepSchema.extend({ row: z.array(markedTextSchema).optional() })).min(1),
+  steps: z
+    .array(stepSchema.extend({ row: z.array(markedTextSchema).optional() }))
+    .min(1)
+    .refine(
+      (steps) => steps.filter(({ row }) => row).length <= MAX_TABLE_ROW_COUNT,
+      `expected at most ${MAX_TABLE_ROW_COUNT} rows`,
+    ),
 });
 
 /** Up to three sentences, each drawn as a row of tiles, to show word order. */

@@ -1,12 +1,15 @@
 import { isUtf8 } from "node:buffer";
 import { readdir, readFile } from "node:fs/promises";
 
-import { normalizeText } from "./fieldSchemas";
-import { SourceError } from "./SourceError";
+import { CommandError } from "@/scripts/command/CommandError";
 
-function createReadError(sourcePath: string, { code }: NodeJS.ErrnoException): SourceError {
+import { normalizeText } from "./fieldSchemas";
+
+const REPLACEMENT_CHARACTER = "\uFFFD";
+
+function createReadError(sourcePath: string, { code }: NodeJS.ErrnoException): CommandError {
   const cause = code === "ENOENT" ? "does not exist" : `cannot be read (${code})`;
-  return new SourceError([`${sourcePath}: ${cause}`]);
+  return new CommandError([`${sourcePath}: ${cause}`]);
 }
 
 /** Returns the sorted entries of `directory`, without dotfiles such as `.DS_Store`. */
@@ -23,11 +26,16 @@ export async function readSourceFile(filePath: string): Promise<Buffer> {
   });
 }
 
-/** Returns the UTF-8 text of `filePath` with LF line ends and no byte order mark. */
+/** Returns `bytes`, the UTF-8 content of `filePath`, with LF line ends and no byte order mark. */
+export function decodeText(filePath: string, bytes: Buffer): string {
+  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, "\n");
+  if (isUtf8(bytes)) return text;
+  const lineIndex = text.split("\n").findIndex((line) => line.includes(REPLACEMENT_CHARACTER));
+  throw new CommandError([`${filePath}:${lineIndex + 1}: invalid encoding; save it as UTF-8`]);
+}
+
 export async function readTextFile(filePath: string): Promise<string> {
-  const bytes = await readSourceFile(filePath);
-  if (!isUtf8(bytes)) throw new SourceError([`${filePath}: invalid encoding; save it as UTF-8`]);
-  return new TextDecoder().decode(bytes).replace(/\r\n?/g, "\n");
+  return decodeText(filePath, await readSourceFile(filePath));
 }
 
 /** Returns the normalized, non-empty lines of `filePath`. */

@@ -27,19 +27,33 @@ export const volumeSourceSchema = z.strictObject({
   introductions: z.array(z.strictObject({ speaker: idSchema, text: textSchema })).default([]),
 });
 
-const wordSourceSchema = z.strictObject({
-  id: idSchema,
-  article: textSchema
-    .toLowerCase()
-    .pipe(z.enum([...DEFINITE_ARTICLES, "none"]))
-    .default("none"),
-  lemma: textSchema,
-  plural: textSchema.optional(),
-  isPluralOnly: z.boolean().optional(),
-  example: textSchema.optional(),
-  translations: z.record(z.string(), textSchema),
-  picture: pictureSchema.optional(),
-});
+/** The app and the book print the article, so one in the text would appear twice. */
+function hasLeadingArticle(text: string): boolean {
+  return DEFINITE_ARTICLES.some((article) => text.toLowerCase().startsWith(`${article} `));
+}
+
+const wordSourceSchema = z
+  .strictObject({
+    id: idSchema,
+    article: textSchema
+      .toLowerCase()
+      .pipe(z.enum([...DEFINITE_ARTICLES, "none"]))
+      .default("none"),
+    lemma: textSchema,
+    plural: textSchema.refine((text) => !hasLeadingArticle(text), "expected no article").optional(),
+    isPluralOnly: z.boolean().optional(),
+    example: textSchema.optional(),
+    translations: z.record(z.string(), textSchema),
+    picture: pictureSchema.optional(),
+  })
+  .refine(({ article, lemma }) => article === "none" || !hasLeadingArticle(lemma), {
+    path: ["lemma"],
+    error: "expected no article",
+  })
+  .refine(({ article, isPluralOnly }) => !isPluralOnly || article === "die", {
+    path: ["article"],
+    error: 'expected "die" with isPluralOnly',
+  });
 
 const audioExerciseSourceSchema = z.strictObject({
   id: idSchema,
@@ -108,7 +122,6 @@ export type WordSource = z.infer<typeof wordSourceSchema>;
 export type AudioExerciseSource = z.infer<typeof audioExerciseSourceSchema>;
 export type VideoSource = z.infer<typeof videoSourceSchema>;
 export type QuestionSource = z.infer<typeof questionSourceSchema>;
-export type SelfCheck = z.infer<typeof selfCheckSchema>;
 export type PageSource = z.infer<typeof pageSourceSchema>;
 
 /** `filePath` is `<volume directory>/modules/<name>.yaml`. */

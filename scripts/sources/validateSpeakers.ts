@@ -1,6 +1,7 @@
 import type { Voice } from "./fieldSchemas";
 import type { FieldIssue, FieldPath } from "./readYamlFile";
 import type { ModuleSource, Speaker } from "./sourceSchemas";
+import { listSpeakers } from "./sourceSelectors";
 import { findUnknownIds, type Reference } from "./validateReferences";
 
 export function listSpeakerReferences(lines: { speaker: string }[], path: FieldPath): Reference[] {
@@ -24,7 +25,7 @@ function findSharedVoices(references: Reference[], speakers: Speaker[]): FieldIs
 }
 
 export function validateSpeakers(module: ModuleSource, cast: Speaker[]): FieldIssue[] {
-  const speakers = [...cast, ...module.guests];
+  const speakers = listSpeakers(cast, module);
   const referencesByExercise = module.audioExercises.map(({ lines }, index) =>
     listSpeakerReferences(lines, ["audioExercises", index, "lines"]),
   );

@@ -1,22 +1,23 @@
 import { parseArgs } from "node:util";
 
+import { assertNoErrors } from "@/scripts/command/CommandError";
+import { runCommand } from "@/scripts/command/runCommand";
+import { SOURCE_DIRECTORY } from "@/scripts/directories";
 import { inspectCourse } from "@/scripts/sources/loadCourse";
-import { runCommand } from "@/scripts/sources/runCommand";
-import { assertNoProblems } from "@/scripts/sources/SourceError";
 
 import { checkSpelling } from "./checkSpelling";
 
 runCommand(async () => {
   const { values } = parseArgs({
     options: {
-      source: { type: "string", default: "content" },
+      source: { type: "string", default: SOURCE_DIRECTORY },
       volume: { type: "string", multiple: true },
     },
   });
-  const { course, problems } = await inspectCourse(values.source, values.volume);
+  const { course, errorMessages } = await inspectCourse(values.source, values.volume);
   for (const volume of course.volumes) {
-    problems.push(...(await checkSpelling(volume, course.cast)));
+    errorMessages.push(...(await checkSpelling(volume, course.cast)));
   }
-  assertNoProblems(problems);
+  assertNoErrors(errorMessages);
   console.log(`No spelling errors in ${course.volumes.map(({ id }) => id).join(", ")}`);
 });

@@ -42,7 +42,7 @@ test("reports every unknown picture with its module file", async () => {
   });
 
   await expect(planJobs(context, {})).rejects.toMatchObject({
-    problems: [
+    errorMessages: [
       '01.yaml: unknown picture "noto:schol": no Noto Emoji has that name',
       expect.stringMatching(/^01.yaml: unknown picture "own:heftt": .*heftt.svg does not exist$/),
     ],

@@ -1,8 +1,7 @@
-import keyBy from "lodash/keyBy";
 import type { ReactElement } from "react";
 
-import { listTrackIds } from "@/scripts/sources/listTrackIds";
 import type { CourseSource, VolumeSource } from "@/scripts/sources/sourceSchemas";
+import { indexSpeakers, listTrackIds } from "@/scripts/sources/sourceSelectors";
 
 import { BookContext } from "./BookContext";
 import { ANSWER_KEY_TITLE, AnswerKeyPage, paginateAnswerKey } from "./pages/AnswerKeyPage";
@@ -65,9 +64,9 @@ export function Book({ course, volume }: Props): ReactElement {
 function Lessons({ course, volume }: Props): ReactElement[] {
   const trackNumberById = new Map(listTrackIds(volume).map((id, index) => [id, index + 1]));
   return volume.modules.map((module) => {
-    const speakerById = keyBy([...course.cast, ...module.guests], "id");
+    const speakersById = indexSpeakers(course.cast, module);
     return (
-      <BookContext key={module.id} value={{ speakerById, trackNumberById }}>
+      <BookContext key={module.id} value={{ speakersById, trackNumberById }}>
         {module.pages.map((page) => (
           <LessonPage key={page.number} volume={volume} module={module} page={page} />
         ))}

@@ -3,12 +3,12 @@ import { createContext } from "react";
 import type { Speaker } from "@/scripts/sources/sourceSchemas";
 
 type BookLookups = {
-  speakerById: Record<string, Speaker>;
+  speakersById: Record<string, Speaker>;
   trackNumberById: Map<string, number>;
 };
 
 /** Resolves the ids in the blocks of one module. */
 export const BookContext = createContext<BookLookups>({
-  speakerById: {},
+  speakersById: {},
   trackNumberById: new Map(),
 });

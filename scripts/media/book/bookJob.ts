@@ -2,15 +2,15 @@ import path from "node:path";
 
 import { createElement } from "react";
 
+import { CommandError } from "@/scripts/command/CommandError";
 import type { RenderJob } from "@/scripts/media/renderJob";
 import { loadDocument, renderDocument } from "@/scripts/media/templates/renderDocument";
+import { SERIES_TITLE } from "@/scripts/media/templates/seriesTitle";
 import { getBookPath } from "@/scripts/sources/mediaPaths";
-import { SourceError } from "@/scripts/sources/SourceError";
 import type { CourseSource, VolumeSource } from "@/scripts/sources/sourceSchemas";
 
 import { Book, FIRST_LESSON_PAGE_NUMBER } from "./Book";
 import { checkPageFits, fitPages } from "./fitPages";
-import { SERIES_TITLE } from "./pages/BookPage";
 import { rasterizeIcons } from "./rasterizeIcons";
 
 const STYLESHEET_PATHS = ["page", "tasks", "texts", "boxes", "cover", "reference"].map((name) =>
@@ -23,7 +23,7 @@ function assertConsecutivePages(volume: VolumeSource): void {
   for (const [index, { number, title }] of pages.entries()) {
     const expectedNumber = FIRST_LESSON_PAGE_NUMBER + index;
     if (number !== expectedNumber) {
-      throw new SourceError([
+      throw new CommandError([
         `${volume.directory}: page "${title}" has number ${number}, expected ${expectedNumber}`,
       ]);
     }

@@ -1,10 +1,10 @@
 import type { Page } from "@playwright/test";
 import range from "lodash/range";
 
-import { assertNoProblems } from "@/scripts/sources/SourceError";
+import { assertNoErrors } from "@/scripts/command/CommandError";
 
 export const MAX_EXTRA_LINE_COUNT = 3;
-const MAX_SPARE_HEIGHT_MM = 20;
+const MAX_UNUSED_HEIGHT_MM = 20;
 const MM_PER_PIXEL = 25.4 / 96;
 const SPACING_STEP_COUNT = 12;
 
@@ -18,7 +18,7 @@ type PageFit = {
   pageNumber: number;
   isLesson: boolean;
   /** Negative if the content overflows. */
-  spareHeightMm: number;
+  unusedHeightMm: number;
   excessWidthMm: number;
 };
 
@@ -28,21 +28,21 @@ export function fitPages(browserPage: Page): Promise<PageFit[]> {
     (pages, { layouts, mmPerPixel }) =>
       pages.map((page) => {
         const [body, content] = page.querySelectorAll(".page-body, .page-content");
-        let spareHeightMm = 0;
+        let unusedHeightMm = 0;
         let excessWidthMm = 0;
         for (const { spacing, extraLineCount } of layouts) {
           page.style.setProperty("--spacing", String(spacing));
           page.style.setProperty("--extra-line-count", String(extraLineCount));
-          spareHeightMm = (body.clientHeight - content.clientHeight) * mmPerPixel;
+          unusedHeightMm = (body.clientHeight - content.clientHeight) * mmPerPixel;
           excessWidthMm = (content.scrollWidth - content.clientWidth) * mmPerPixel;
-          if (spareHeightMm >= 0 && excessWidthMm === 0) break;
+          if (unusedHeightMm >= 0 && excessWidthMm === 0) break;
         }
         page.classList.add("fitted");
         const isLesson = page.classList.contains("lesson");
         return {
           pageNumber: Number(page.dataset.pageNumber),
           isLesson,
-          spareHeightMm,
+          unusedHeightMm,
           excessWidthMm,
         };
       }),
@@ -53,18 +53,18 @@ export function fitPages(browserPage: Page): Promise<PageFit[]> {
 /** Reports each underfilled lesson page, then throws one error that lists each overflowing page. */
 export function checkPageFits(fits: PageFit[], reportWarning: (message: string) => void): void {
   const overflows: string[] = [];
-  for (const { pageNumber, isLesson, spareHeightMm, excessWidthMm } of fits) {
-    if (isLesson && spareHeightMm > MAX_SPARE_HEIGHT_MM) {
+  for (const { pageNumber, isLesson, unusedHeightMm, excessWidthMm } of fits) {
+    if (isLesson && unusedHeightMm > MAX_UNUSED_HEIGHT_MM) {
       reportWarning(
-        `page ${pageNumber} has ${Math.ceil(spareHeightMm)} mm of spare height, expected at most ${MAX_SPARE_HEIGHT_MM} mm`,
+        `page ${pageNumber} has ${Math.ceil(unusedHeightMm)} mm of unused height, expected at most ${MAX_UNUSED_HEIGHT_MM} mm`,
       );
     }
-    if (spareHeightMm < 0) {
-      overflows.push(`page ${pageNumber} overflows by ${Math.ceil(-spareHeightMm)} mm`);
+    if (unusedHeightMm < 0) {
+      overflows.push(`page ${pageNumber} overflows by ${Math.ceil(-unusedHeightMm)} mm`);
     }
     if (excessWidthMm > 0) {
       overflows.push(`page ${pageNumber} overflows horizontally by ${Math.ceil(excessWidthMm)} mm`);
     }
   }
-  assertNoProblems(overflows);
+  assertNoErrors(overflows);
 }

@@ -6,7 +6,7 @@ import sortBy from "lodash/sortBy";
 /** With fewer items, every order that moves all of them is a rotation. */
 const MIN_COUNT_TO_AVOID_ROTATION = 4;
 
-function revealsOrder(indexes: number[]): boolean {
+function isOrderPredictable(indexes: number[]): boolean {
   const count = indexes.length;
   if (indexes.some((sourceIndex, index) => sourceIndex === index)) return true;
   if (count < MIN_COUNT_TO_AVOID_ROTATION) return false;
@@ -31,6 +31,6 @@ export function shuffleTexts(texts: string[]): string[] {
     );
     const shuffledTexts = indexes.map((index) => texts[index]);
     const hasChanged = shuffledTexts.some((text, index) => text !== texts[index]);
-    if (hasChanged && !revealsOrder(indexes)) return shuffledTexts;
+    if (hasChanged && !isOrderPredictable(indexes)) return shuffledTexts;
   }
 }

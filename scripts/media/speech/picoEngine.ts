@@ -3,7 +3,7 @@ import path from "node:path";
 
 import type { PicoModule } from "@echogarden/svoxpico-wasm";
 
-import { SourceError } from "@/scripts/sources/SourceError";
+import { CommandError } from "@/scripts/command/CommandError";
 
 export const PICO_SAMPLE_RATE = 16_000;
 
@@ -38,7 +38,7 @@ function findVoiceFile(fileName: string): string {
   const voiceDirectory = process.env.PICO_VOICE_DIRECTORY ?? "";
   const filePath = path.join(voiceDirectory, fileName);
   if (existsSync(filePath)) return filePath;
-  throw new SourceError([
+  throw new CommandError([
     `${fileName} not found in PICO_VOICE_DIRECTORY="${voiceDirectory}". ` +
       "Install libttspico-data (Debian non-free, Ubuntu) and set it to /usr/share/pico/lang.",
   ]);

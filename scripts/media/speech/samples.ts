@@ -1,4 +1,4 @@
-import { SourceError } from "@/scripts/sources/SourceError";
+import { CommandError } from "@/scripts/command/CommandError";
 
 import { PICO_SAMPLE_RATE } from "./picoEngine";
 
@@ -23,8 +23,8 @@ function measurePeak(samples: Int16Array): number {
 /** Throws if `samples`, the speech for `text`, are silent or clipped. */
 export function assertValidLevel(samples: Int16Array, text: string): void {
   const peak = measurePeak(samples);
-  if (peak < MIN_PEAK_AMPLITUDE) throw new SourceError([`speech for "${text}" is silent`]);
-  if (peak >= FULL_SCALE) throw new SourceError([`speech for "${text}" is clipped`]);
+  if (peak < MIN_PEAK_AMPLITUDE) throw new CommandError([`speech for "${text}" is silent`]);
+  if (peak >= FULL_SCALE) throw new CommandError([`speech for "${text}" is clipped`]);
 }
 
 export function trimSilence(samples: Int16Array): Int16Array {

@@ -5,7 +5,7 @@ import type { RenderContext } from "@/scripts/media/renderJob";
 
 import { PICO_SAMPLE_RATE } from "./picoEngine";
 import { assertValidLevel, normalizeLevel, trimSilence } from "./samples";
-import type { Synthesize } from "./synthesizer";
+import type { SynthesizeSpeech } from "./synthesizer";
 import type { Utterance } from "./utterance";
 
 export type SoundtrackSettings = {
@@ -26,13 +26,13 @@ export type Soundtrack = { clips: Clip[]; durationSec: number; settings: Soundtr
 /** Synthesizes the script's utterances and places them one after the other. */
 export async function createSoundtrack(
   { utterances, settings }: SoundtrackScript,
-  synthesize: Synthesize,
+  synthesizeSpeech: SynthesizeSpeech,
   reportWarning: RenderContext["reportWarning"],
 ): Promise<Soundtrack> {
   const clips: Clip[] = [];
   let startSec = settings.leadInSec;
   for (const utterance of utterances) {
-    const rawSamples = await synthesize(utterance.markup);
+    const rawSamples = await synthesizeSpeech(utterance.markup);
     assertValidLevel(rawSamples, utterance.text);
     const samples = normalizeLevel(trimSilence(rawSamples));
     const endSec = startSec + samples.length / utterance.sampleRate + settings.pauseSec;

@@ -5,6 +5,7 @@ import type { ModuleContext } from "@/scripts/media/moduleContext";
 import type { RenderContext, RenderJob } from "@/scripts/media/renderJob";
 import { getMediaPath } from "@/scripts/sources/mediaPaths";
 import type { AudioExerciseSource } from "@/scripts/sources/sourceSchemas";
+import { listQuestions } from "@/scripts/sources/sourceSelectors";
 import { formatWord } from "@/src/domain/words";
 
 import {
@@ -15,7 +16,7 @@ import {
   type SoundtrackSettings,
 } from "./soundtrack";
 import { formatWebVtt } from "./subtitles";
-import type { Synthesize } from "./synthesizer";
+import type { SynthesizeSpeech } from "./synthesizer";
 import { createUtterance } from "./utterance";
 
 /** A word or a prompt has no lead-in, so that it sounds as soon as it is tapped. */
@@ -30,7 +31,7 @@ const EXERCISE_SETTINGS: SoundtrackSettings = {
 
 export function createSpeechJobs(context: ModuleContext): RenderJob[] {
   const { volume, module } = context;
-  const questions = module.selfChecks.flatMap((selfCheck) => selfCheck.questions);
+  const questions = listQuestions(module);
   return [
     ...module.words.map((word) =>
       createPhraseJob(context, getMediaPath(volume, "wordAudio", word.id), formatWord(word)),
@@ -49,13 +50,13 @@ function createPhraseJob(context: ModuleContext, outputPath: string, text: strin
     outputPaths: [outputPath],
     inputs: { script },
     render: async (renderContext) => {
-      await renderAudio(script, context.synthesize, renderContext);
+      await renderAudio(script, context.synthesizeSpeech, renderContext);
     },
   };
 }
 
 function createExerciseJob(context: ModuleContext, { id, lines }: AudioExerciseSource): RenderJob {
-  const { volume, speakersById, applyLexicon, synthesize } = context;
+  const { volume, speakersById, applyLexicon, synthesizeSpeech } = context;
   const speakerNames = lines.map(({ speaker }) => speakersById[speaker].name);
   const utterances = lines.map(({ speaker, text }) =>
     createUtterance(text, speakersById[speaker].voice, applyLexicon),
@@ -69,7 +70,7 @@ function createExerciseJob(context: ModuleContext, { id, lines }: AudioExerciseS
     inputs: { script, speakerNames },
     render: async (renderContext) => {
       const [, subtitlePath] = renderContext.temporaryPaths;
-      const { clips } = await renderAudio(script, synthesize, renderContext);
+      const { clips } = await renderAudio(script, synthesizeSpeech, renderContext);
       const cues = clips.map((clip, index) => ({ ...clip, speakerName: speakerNames[index] }));
       await writeFile(subtitlePath, formatWebVtt(cues));
     },
@@ -78,10 +79,10 @@ function createExerciseJob(context: ModuleContext, { id, lines }: AudioExerciseS
 
 async function renderAudio(
   script: SoundtrackScript,
-  synthesize: Synthesize,
+  synthesizeSpeech: SynthesizeSpeech,
   { temporaryPaths: [audioPath], scratchDirectory, reportWarning }: RenderContext,
 ): Promise<Soundtrack> {
-  const soundtrack = await createSoundtrack(script, synthesize, reportWarning);
+  const soundtrack = await createSoundtrack(script, synthesizeSpeech, reportWarning);
   const { inputArguments, outputArguments } = prepareAudioArguments(soundtrack, scratchDirectory);
   await encodeMp4([...inputArguments, ...outputArguments], audioPath);
   return soundtrack;

@@ -12,7 +12,7 @@ const STRESS_MARK_PATTERN = /^["%]/;
 /** One character with its X-SAMPA modifiers. */
 const SYMBOL_PATTERN = /.(?:_.|[~:=])*/gu;
 
-function findSyllableProblems(syllable: string): string[] {
+function findSyllableErrors(syllable: string): string[] {
   const symbols: string[] = syllable.replace(STRESS_MARK_PATTERN, "").match(SYMBOL_PATTERN) ?? [];
   const unknownSymbol = symbols.find((symbol) => !PICO_SYMBOLS.includes(symbol));
   if (unknownSymbol) return [`unknown phoneme '${unknownSymbol}' in syllable '${syllable}'`];
@@ -23,7 +23,7 @@ function findSyllableProblems(syllable: string): string[] {
 
 /** X-SAMPA in the symbols of Pico's German voice, which silently drops any other symbol. */
 export const transcriptionSchema = textSchema.superRefine((transcription, context) => {
-  for (const message of transcription.split(/[. ]/).flatMap(findSyllableProblems)) {
+  for (const message of transcription.split(/[. ]/).flatMap(findSyllableErrors)) {
     context.addIssue({ code: "custom", message });
   }
 });

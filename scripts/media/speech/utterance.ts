@@ -8,19 +8,19 @@ const VOLUME_LEVEL = 35;
 
 /**
  * Pico has one German speaker. Playing her samples `formantRatio` times as fast imitates a shorter
- * or longer vocal tract. `pitch` is her pitch before that shift and `pace` her speed after it, both
- * in percent.
+ * or longer vocal tract. `pitch` is her pitch before that shift and `speechRate` her speed after
+ * it, both in percent.
  */
-const VOICE_PRESETS: Record<Voice, { formantRatio: number; pitch: number; pace: number }> = {
-  elderlyMan: { formantRatio: 0.81, pitch: 73, pace: 80 },
-  man: { formantRatio: 0.85, pitch: 80, pace: 85 },
-  teenBoy: { formantRatio: 0.91, pitch: 88, pace: 88 },
-  elderlyWoman: { formantRatio: 0.98, pitch: 91, pace: 79 },
-  narrator: { formantRatio: 1, pitch: 100, pace: 85 },
-  woman: { formantRatio: 1.03, pitch: 110, pace: 86 },
-  boy: { formantRatio: 1.15, pitch: 110, pace: 87 },
-  teenGirl: { formantRatio: 1.07, pitch: 134, pace: 85 },
-  girl: { formantRatio: 1.18, pitch: 142, pace: 87 },
+const VOICE_PRESETS: Record<Voice, { formantRatio: number; pitch: number; speechRate: number }> = {
+  elderlyMan: { formantRatio: 0.81, pitch: 73, speechRate: 80 },
+  man: { formantRatio: 0.85, pitch: 80, speechRate: 85 },
+  teenBoy: { formantRatio: 0.91, pitch: 88, speechRate: 88 },
+  elderlyWoman: { formantRatio: 0.98, pitch: 91, speechRate: 79 },
+  narrator: { formantRatio: 1, pitch: 100, speechRate: 85 },
+  woman: { formantRatio: 1.03, pitch: 110, speechRate: 86 },
+  boy: { formantRatio: 1.15, pitch: 110, speechRate: 87 },
+  teenGirl: { formantRatio: 1.07, pitch: 134, speechRate: 85 },
+  girl: { formantRatio: 1.18, pitch: 142, speechRate: 87 },
 };
 
 /** Rewrites what Pico would misread, in this order. */
@@ -39,12 +39,12 @@ const TEXT_REPLACEMENTS: [RegExp, string][] = [
 export type Utterance = { text: string; markup: string; sampleRate: number };
 
 export function createUtterance(text: string, voice: Voice, applyLexicon: ApplyLexicon): Utterance {
-  const { formantRatio, pitch, pace } = VOICE_PRESETS[voice];
+  const { formantRatio, pitch, speechRate } = VOICE_PRESETS[voice];
   const speakableText = TEXT_REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text,
   );
-  const speed = Math.round(pace / formantRatio);
+  const speed = Math.round(speechRate / formantRatio);
   const markup =
     `<volume level="${VOLUME_LEVEL}"><pitch level="${pitch}"><speed level="${speed}">` +
     `${applyLexicon(speakableText)}</speed></pitch></volume>`;

@@ -4,7 +4,7 @@ import type { Page } from "@playwright/test";
 import type { ReactNode } from "react";
 import { renderToStaticMarkup } from "react-dom/server";
 
-import { readHashedText } from "@/scripts/media/artwork";
+import { readNormalizedText } from "@/scripts/media/files";
 import type { CourseSource, VolumeSource } from "@/scripts/sources/sourceSchemas";
 
 import { SourceDirectoryContext } from "./Picture";
@@ -23,7 +23,7 @@ type DocumentOptions = {
 /** Returns an HTML document with its fonts, styles and pictures inlined, usable as a job's input. */
 export function renderDocument(options: DocumentOptions): string {
   const { course, volume, title, stylesheetPaths, body } = options;
-  const stylesheets = [BASE_STYLESHEET_PATH, ...stylesheetPaths].map(readHashedText);
+  const stylesheets = [BASE_STYLESHEET_PATH, ...stylesheetPaths].map(readNormalizedText);
   const markup = renderToStaticMarkup(
     <html lang="de">
       <head>

@@ -2,11 +2,11 @@ import path from "node:path";
 
 import type { ReactElement, ReactNode } from "react";
 
-import { SERIES_TITLE } from "@/scripts/media/book/pages/BookPage";
 import type { ModuleContext } from "@/scripts/media/moduleContext";
 import { MarkedText } from "@/scripts/media/templates/MarkedText";
 import { Picture } from "@/scripts/media/templates/Picture";
 import { renderDocument } from "@/scripts/media/templates/renderDocument";
+import { SERIES_TITLE } from "@/scripts/media/templates/seriesTitle";
 import type { VideoSource } from "@/scripts/sources/sourceSchemas";
 
 import { CardsScene } from "./CardsScene";

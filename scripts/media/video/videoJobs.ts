@@ -28,7 +28,7 @@ export function createVideoJobs(context: ModuleContext): RenderJob[] {
 }
 
 function createVideoJob(context: ModuleContext, video: VideoSource): RenderJob {
-  const { volume, speakersById, applyLexicon, synthesize } = context;
+  const { volume, speakersById, applyLexicon, synthesizeSpeech } = context;
   const utterances = video.scenes.flatMap(({ steps }) =>
     steps.map(({ say, speaker }) =>
       createUtterance(say, speakersById[speaker].voice, applyLexicon),
@@ -44,7 +44,7 @@ function createVideoJob(context: ModuleContext, video: VideoSource): RenderJob {
     inputs: { script, html, videoArguments: VIDEO_ARGUMENTS },
     render: async ({ temporaryPaths, scratchDirectory, getPage, reportWarning }) => {
       const [videoPath, subtitlePath] = temporaryPaths;
-      const soundtrack = await createSoundtrack(script, synthesize, reportWarning);
+      const soundtrack = await createSoundtrack(script, synthesizeSpeech, reportWarning);
       const slides = await captureSlides(await getPage(), html, reportWarning);
       await encodeVideo({ slides, soundtrack, scratchDirectory, videoPath });
       await writeFile(subtitlePath, formatWebVtt(soundtrack.clips));

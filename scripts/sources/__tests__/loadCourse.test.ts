@@ -15,9 +15,9 @@ beforeEach(() => {
   directory = createCourseSources();
 });
 
-async function listProblems() {
-  const { problems } = await inspectCourse(directory);
-  return problems.map((problem) => removeDirectoryPrefix(problem, directory));
+async function listErrors() {
+  const { errorMessages } = await inspectCourse(directory);
+  return errorMessages.map((message) => removeDirectoryPrefix(message, directory));
 }
 
 async function loadFirstModule() {
@@ -55,6 +55,9 @@ test.each([
   ["plural:", "plurl:", "8: words[0].plurl: unknown field"],
   ["    lemma: Tür\n", "", "5: words[0].lemma: required field is missing"],
   ["Türen", "null", '8: words[0].plural: has no value; the word "null" needs quotes'],
+  ["Türen", "Die Türen", '8: words[0].plural: expected no article (value: "Die Türen")'],
+  ["lemma: Tür", "lemma: die Tür", "7: words[0].lemma: expected no article"],
+  ["article: die", "article: der\n    isPluralOnly: true", '6: words[0].article: expected "die"'],
   ["[tuer]", "[tuer, tor]", '14: pages[0].words[1]: unknown id "tor"'],
   ["[tuer]", "[tuer, tuer]", '14: pages[0].words[1]: duplicate "tuer"'],
   ["[tuer]", "[]", '5: words[0].id: "tuer" is on no page'],
@@ -70,7 +73,7 @@ test.each([
 ])("reports replacing %j by %j as line %s", async (search, replacement, expected) => {
   replaceInFile(directory, MODULE_PATH, search, replacement);
 
-  expect(await listProblems()).toEqual([expect.stringContaining(`${MODULE_PATH}:${expected}`)]);
+  expect(await listErrors()).toEqual([expect.stringContaining(`${MODULE_PATH}:${expected}`)]);
 });
 
 test.each([
@@ -81,14 +84,14 @@ test.each([
 ])("reports replacing %j by another volume's %j", async (search, replacement, expected) => {
   replaceInFile(directory, "a1-2/modules/01.yaml", search, replacement);
 
-  expect(await listProblems()).toEqual([expect.stringContaining(`duplicate ${expected}`)]);
+  expect(await listErrors()).toEqual([expect.stringContaining(`duplicate ${expected}`)]);
 });
 
 test("reports duplicate module and page numbers within a volume", async () => {
   const text = "id: sport\nnumber: 1\ntitle: Sport\npages: [{ number: 3, title: Tor }]";
   writeFixtureFile(directory, "a1-1/modules/02.yaml", text);
 
-  expect(await listProblems()).toEqual([
+  expect(await listErrors()).toEqual([
     expect.stringContaining("02.yaml:2: number: duplicate module number 1"),
     expect.stringContaining("02.yaml:4: pages[0].number: duplicate page number 3"),
   ]);
@@ -97,7 +100,7 @@ test("reports duplicate module and page numbers within a volume", async () => {
 test("reports a duplicate volume code", async () => {
   replaceInFile(directory, "a1-2/volume.yaml", "A1.2", "A1.1");
 
-  expect(await listProblems()).toEqual([
+  expect(await listErrors()).toEqual([
     'a1-2/volume.yaml:1: code: duplicate volume code "A1.1" (first at a1-1/volume.yaml:1: code)',
   ]);
 });
@@ -106,37 +109,49 @@ test("accepts a module's guest as a speaker", async () => {
   const guests = 'guests: [{ id: tom, name: Tom, voice: man, picture: "noto:man" }]';
   writeFixtureFile(directory, MODULE_PATH, MODULE_YAML.replace("emre", "tom") + guests);
 
-  expect(await listProblems()).toEqual([]);
+  expect(await listErrors()).toEqual([]);
 });
 
-test.each(["latin1", "utf16le"] as const)("reports a file in %s", async (encoding) => {
-  writeFixtureFile(directory, MODULE_PATH, Buffer.from(MODULE_YAML, encoding));
+test.each([
+  ["Latin-1", 7, Buffer.from(MODULE_YAML, "latin1")],
+  ["Latin-1 with CR", 7, Buffer.from(MODULE_YAML.replaceAll("\n", "\r"), "latin1")],
+  ["UTF-16", 1, Buffer.from(`\uFEFF${MODULE_YAML}`, "utf16le")],
+])("reports a file in %s at line %i", async (_, lineNumber, bytes) => {
+  writeFixtureFile(directory, MODULE_PATH, bytes);
 
-  expect(await listProblems()).toEqual([`${MODULE_PATH}: invalid encoding; save it as UTF-8`]);
+  expect(await listErrors()).toEqual([
+    `${MODULE_PATH}:${lineNumber}: invalid encoding; save it as UTF-8`,
+  ]);
+});
+
+test("accepts a phrase that starts with an article", async () => {
+  replaceInFile(directory, "a1-2/modules/01.yaml", "Hund", "Das stimmt!");
+
+  expect(await listErrors()).toEqual([]);
 });
 
 test("reports an empty file", async () => {
   writeFixtureFile(directory, MODULE_PATH, "");
 
-  expect(await listProblems()).toEqual([`${MODULE_PATH}: is empty`]);
+  expect(await listErrors()).toEqual([`${MODULE_PATH}: is empty`]);
 });
 
 test("reports a module file with the extension .yml", async () => {
   writeFixtureFile(directory, "a1-1/modules/02.yml", "id: sport");
 
-  expect(await listProblems()).toEqual(["a1-1/modules/02.yml: expected the file extension .yaml"]);
+  expect(await listErrors()).toEqual(["a1-1/modules/02.yml: expected the file extension .yaml"]);
 });
 
-test("rejects with the problems of all files at once", async () => {
+test("rejects with the errors of all files at once", async () => {
   replaceInFile(directory, MODULE_PATH, "plural:", "plurl:");
   replaceInFile(directory, "a1-2/modules/01.yaml", "[hund]", "[hund, katze]");
 
   await expect(loadCourse(directory)).rejects.toMatchObject({
-    problems: [expect.stringContaining("unknown field"), expect.stringContaining('"katze"')],
+    errorMessages: [expect.stringContaining("unknown field"), expect.stringContaining('"katze"')],
   });
 });
 
-test("ignores the problems of a volume outside volumeIds", async () => {
+test("ignores the errors of a volume outside volumeIds", async () => {
   writeFixtureFile(directory, MODULE_PATH, "[");
 
   const course = await loadCourse(directory, ["a1-2"]);

@@ -1,13 +1,13 @@
 import { arrangeBlocks } from "@/scripts/media/book/arrangeBlocks";
 import { checkPageFits } from "@/scripts/media/book/fitPages";
-import { paginate } from "@/scripts/media/book/paginate";
+import { paginateItems } from "@/scripts/media/book/paginateItems";
 
 const BOX = { type: "box", rows: [["ich", "_bin_"]] };
 const DIALOGUE = { type: "dialogue", instruction: "Lies.", lines: [{ text: "Hallo!" }] };
 const PICTURES = { type: "pictures", instruction: "Schau.", items: [] };
 
 function createFit(pageNumber, fields) {
-  return { pageNumber, isLesson: true, spareHeightMm: 0, excessWidthMm: 0, ...fields };
+  return { pageNumber, isLesson: true, unusedHeightMm: 0, excessWidthMm: 0, ...fields };
 }
 
 test("puts a narrow box beside the preceding task", () => {
@@ -25,7 +25,7 @@ test("gives a wide table its own row", () => {
 });
 
 test("balances the items across pages", () => {
-  expect(paginate([1, 2, 3, 4, 5, 6], 5, () => 1)).toEqual([
+  expect(paginateItems([1, 2, 3, 4, 5, 6], 5, () => 1)).toEqual([
     [1, 2, 3],
     [4, 5, 6],
   ]);
@@ -33,7 +33,7 @@ test("balances the items across pages", () => {
 
 test("names every overflowing page with its excess", () => {
   const fits = [
-    createFit(4, { spareHeightMm: -6.2 }),
+    createFit(4, { unusedHeightMm: -6.2 }),
     createFit(5),
     createFit(6, { excessWidthMm: 3 }),
   ];
@@ -46,13 +46,13 @@ test("names every overflowing page with its excess", () => {
 test("warns about an underfilled lesson page although another page overflows", () => {
   const reportWarning = jest.fn();
   const fits = [
-    createFit(2, { spareHeightMm: 90, isLesson: false }),
-    createFit(4, { spareHeightMm: -1 }),
-    createFit(5, { spareHeightMm: 40 }),
+    createFit(2, { unusedHeightMm: 90, isLesson: false }),
+    createFit(4, { unusedHeightMm: -1 }),
+    createFit(5, { unusedHeightMm: 40 }),
   ];
 
   expect(() => checkPageFits(fits, reportWarning)).toThrow("page 4");
   expect(reportWarning.mock.calls).toEqual([
-    ["page 5 has 40 mm of spare height, expected at most 20 mm"],
+    ["page 5 has 40 mm of unused height, expected at most 20 mm"],
   ]);
 });

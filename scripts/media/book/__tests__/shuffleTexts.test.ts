@@ -9,6 +9,7 @@ test("keeps every item", () => {
     property(array(string()), (texts) => {
       expect(shuffleTexts(texts).toSorted()).toEqual(texts.toSorted());
     }),
+    { seed: 1 },
   );
 });
 
@@ -17,6 +18,7 @@ test("leaves no item at its solution index", () => {
     property(distinctTexts, (texts) => {
       expect(shuffleTexts(texts).filter((text, index) => text === texts[index])).toEqual([]);
     }),
+    { seed: 1 },
   );
 });
 
@@ -25,6 +27,7 @@ test("does not reverse four or more items", () => {
     property(uniqueArray(string(), { minLength: 4, maxLength: 6 }), (texts) => {
       expect(shuffleTexts(texts)).not.toEqual(texts.toReversed());
     }),
+    { seed: 1 },
   );
 });
 
@@ -34,5 +37,6 @@ test("changes the order of texts with duplicates", () => {
       const texts = ["die", "Katze", ...duplicates];
       expect(shuffleTexts(texts)).not.toEqual(texts);
     }),
+    { seed: 1 },
   );
 });

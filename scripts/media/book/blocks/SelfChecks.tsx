@@ -3,16 +3,17 @@ import type { ReactElement } from "react";
 
 import { shuffleTexts } from "@/scripts/media/book/shuffleTexts";
 import { Picture } from "@/scripts/media/templates/Picture";
-import type { QuestionSource, SelfCheck } from "@/scripts/sources/sourceSchemas";
+import type { ModuleSource, QuestionSource } from "@/scripts/sources/sourceSchemas";
+import { listQuestions } from "@/scripts/sources/sourceSelectors";
 
 import { Options, Tiles, WritingLines } from "./answerFields";
 import { ItemLabel } from "./ItemList";
 
-export function SelfChecks({ selfChecks }: { selfChecks: SelfCheck[] }): ReactElement {
-  const allQuestions = selfChecks.flatMap((selfCheck) => selfCheck.questions);
+export function SelfChecks({ module }: { module: ModuleSource }): ReactElement {
+  const allQuestions = listQuestions(module);
   return (
     <div className="self-checks">
-      {selfChecks.map(({ statement, questions }) => (
+      {module.selfChecks.map(({ statement, questions }) => (
         <section className="self-check" key={statement}>
           <h3>{statement}</h3>
           {questions.map((question) => (

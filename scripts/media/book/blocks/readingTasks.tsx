@@ -6,14 +6,14 @@ import { Picture } from "@/scripts/media/templates/Picture";
 import type { BlockOf } from "@/scripts/sources/blockSchemas";
 
 export function DialogueTask({ lines }: BlockOf<"dialogue">): ReactElement {
-  const { speakerById } = use(BookContext);
+  const { speakersById } = use(BookContext);
   return (
     <div className="dialogue">
       {lines.map(({ speaker, text }, index) => (
         <div className="dialogue-line" key={index}>
-          <Picture picture={speakerById[speaker].picture} />
+          <Picture picture={speakersById[speaker].picture} />
           <p>
-            <strong>{speakerById[speaker].name}:</strong> <MarkedText text={text} />
+            <strong>{speakersById[speaker].name}:</strong> <MarkedText text={text} />
           </p>
         </div>
       ))}

@@ -2,10 +2,11 @@ import groupBy from "lodash/groupBy";
 import sumBy from "lodash/sumBy";
 import type { ReactElement } from "react";
 
-import { paginate } from "@/scripts/media/book/paginate";
+import { paginateItems } from "@/scripts/media/book/paginateItems";
 import { formatLabeledSolutions, formatSolution } from "@/scripts/media/book/solutions";
 import { isTaskBlock } from "@/scripts/sources/blockSchemas";
 import type { ModuleSource, PageSource, VolumeSource } from "@/scripts/sources/sourceSchemas";
+import { listQuestions } from "@/scripts/sources/sourceSelectors";
 
 import { BookPage, formatModuleTitle } from "./BookPage";
 
@@ -24,7 +25,7 @@ function listSolutions(module: ModuleSource, { blocks }: PageSource): Solution[]
     .filter(isTaskBlock)
     .map((task, index) => ({ label: String(index + 1), text: formatSolution(task) }));
   if (blocks.some((block) => block.type === "selfCheck")) {
-    const questions = module.selfChecks.flatMap((selfCheck) => selfCheck.questions);
+    const questions = listQuestions(module);
     const text = formatLabeledSolutions(questions.map((question) => question.answer));
     solutions.push({ label: "Ich kann", text });
   }
@@ -50,7 +51,7 @@ export function paginateAnswerKey(volume: VolumeSource): AnswerEntry[][] {
       })),
     )
     .filter((entry) => entry.solutions.length > 0);
-  return paginate(entries, LINES_PER_PAGE, estimateLineCount);
+  return paginateItems(entries, LINES_PER_PAGE, estimateLineCount);
 }
 
 export function AnswerKeyPage({ volume, pageNumber, entries }: Props): ReactElement {

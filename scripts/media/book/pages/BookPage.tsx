@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { SERIES_TITLE } from "@/scripts/media/templates/seriesTitle";
 import type { ModuleSource, VolumeSource } from "@/scripts/sources/sourceSchemas";
-
-export const SERIES_TITLE = "Buchfink Deutsch";
 
 type Props = {
   volume: VolumeSource;

@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
 
 import { Picture } from "@/scripts/media/templates/Picture";
+import { SERIES_TITLE } from "@/scripts/media/templates/seriesTitle";
 import type { VolumeSource } from "@/scripts/sources/sourceSchemas";
-
-import { SERIES_TITLE } from "./BookPage";
 
 export function CoverPage({ volume }: { volume: VolumeSource }): ReactElement {
   return (

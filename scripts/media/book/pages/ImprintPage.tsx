@@ -2,9 +2,10 @@ import type { ReactElement } from "react";
 
 import { WritingLines } from "@/scripts/media/book/blocks/answerFields";
 import { Picture } from "@/scripts/media/templates/Picture";
+import { SERIES_TITLE } from "@/scripts/media/templates/seriesTitle";
 import type { VolumeSource } from "@/scripts/sources/sourceSchemas";
 
-import { BookPage, SERIES_TITLE } from "./BookPage";
+import { BookPage } from "./BookPage";
 
 const CERTIFICATE_FIELDS = ["Name", "Mein Lieblingswort", "Datum und Unterschrift"];
 

@@ -33,15 +33,15 @@ const APP_STEPS = [
 type Props = { volume: VolumeSource; pageNumber: number; cast: Speaker[] };
 
 export function IntroductionPage({ volume, pageNumber, cast }: Props): ReactElement {
-  const speakerById = keyBy(cast, "id");
+  const speakersById = keyBy(cast, "id");
   return (
     <BookPage volume={volume} pageNumber={pageNumber} title="Das sind wir">
       <div className="introductions">
         {volume.introductions.map(({ speaker, text }) => (
           <div className="introduction" key={speaker}>
-            <Picture picture={speakerById[speaker].picture} />
+            <Picture picture={speakersById[speaker].picture} />
             <div>
-              <h3>{speakerById[speaker].name}</h3>
+              <h3>{speakersById[speaker].name}</h3>
               <p>{text}</p>
             </div>
           </div>

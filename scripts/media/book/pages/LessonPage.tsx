@@ -29,8 +29,7 @@ export function LessonPage({ volume, module, page }: Props): ReactElement {
 
   function renderBlock(block: Block, index: number): ReactElement {
     if (block.type === "box") return <Box key={index} {...block} />;
-    if (block.type === "selfCheck")
-      return <SelfChecks key={index} selfChecks={module.selfChecks} />;
+    if (block.type === "selfCheck") return <SelfChecks key={index} module={module} />;
     return <Task key={index} task={block} taskNumber={tasks.indexOf(block) + 1} />;
   }
 

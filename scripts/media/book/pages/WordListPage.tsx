@@ -1,7 +1,7 @@
 import deburr from "lodash/deburr";
 import type { ReactElement } from "react";
 
-import { paginate } from "@/scripts/media/book/paginate";
+import { paginateItems } from "@/scripts/media/book/paginateItems";
 import type { VolumeSource, WordSource } from "@/scripts/sources/sourceSchemas";
 
 import { BookPage } from "./BookPage";
@@ -27,7 +27,7 @@ export function paginateWordList(volume: VolumeSource): WordEntry[][] {
     })),
   );
   entries.sort((first, second) => getSortKey(first).localeCompare(getSortKey(second), "de"));
-  return paginate(entries, WORDS_PER_PAGE, () => 1);
+  return paginateItems(entries, WORDS_PER_PAGE, () => 1);
 }
 
 export function WordListPage({ volume, pageNumber, entries }: Props): ReactElement {

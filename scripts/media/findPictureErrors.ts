@@ -2,7 +2,7 @@ import isObject from "lodash/isObject";
 import uniq from "lodash/uniq";
 import sharp from "sharp";
 
-import { collectProblems, SourceError } from "@/scripts/sources/SourceError";
+import { collectErrors, CommandError } from "@/scripts/command/CommandError";
 
 import { readPictureSvg } from "./artwork";
 
@@ -15,22 +15,22 @@ function listPictures(source: unknown): string[] {
 }
 
 /** Parses the SVG too, because Chromium draws a malformed one as an empty box without an error. */
-async function validatePicture(sourceDirectory: string, picture: string): Promise<void> {
+async function assertValidPicture(sourceDirectory: string, picture: string): Promise<void> {
   const image = sharp(Buffer.from(readPictureSvg(sourceDirectory, picture)));
   await image.metadata().catch((error: Error) => {
-    throw new SourceError([`picture "${picture}" is not a valid SVG: ${error.message.trim()}`]);
+    throw new CommandError([`picture "${picture}" is not a valid SVG: ${error.message.trim()}`]);
   });
 }
 
-/** Returns one problem per unknown or malformed picture in `source`, the data of `filePath`. */
-export async function findPictureProblems(
+/** Returns one error per unknown or malformed picture in `source`, the data of `filePath`. */
+export async function findPictureErrors(
   sourceDirectory: string,
   filePath: string,
   source: unknown,
 ): Promise<string[]> {
-  const problems: string[] = [];
+  const errorMessages: string[] = [];
   for (const picture of uniq(listPictures(source))) {
-    await collectProblems(validatePicture(sourceDirectory, picture), problems);
+    await collectErrors(assertValidPicture(sourceDirectory, picture), errorMessages);
   }
-  return problems.map((problem) => `${filePath}: ${problem}`);
+  return errorMessages.map((message) => `${filePath}: ${message}`);
 }

@@ -1,4 +1,4 @@
-import { SourceError } from "./SourceError";
+import { CommandError } from "./CommandError";
 
 function isOptionError(error: NodeJS.ErrnoException): boolean {
   return String(error.code).startsWith("ERR_PARSE_ARGS_");
@@ -6,8 +6,8 @@ function isOptionError(error: NodeJS.ErrnoException): boolean {
 
 function reportError(error: NodeJS.ErrnoException): void {
   process.exitCode = 1;
-  if (error instanceof SourceError) {
-    console.error(`${error.message}\n\nProblems found: ${error.problems.length}`);
+  if (error instanceof CommandError) {
+    console.error(`${error.message}\n\nErrors found: ${error.errorMessages.length}`);
   } else if (isOptionError(error) || error.syscall) {
     console.error(error.message);
   } else {
