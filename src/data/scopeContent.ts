@@ -6,10 +6,10 @@ import { type Catalog, type CatalogVolume, findRecord, findRecords } from "./cat
 import type { Page } from "./contentSchemas";
 
 /** The part of a book that a scope covers. */
-export type BookSection = PracticeUnit | ({ type: "page" } & Page);
+type BookSection = PracticeUnit | ({ type: "page" } & Page);
 
 /** The words of the two scopes that depend on the learner. */
-export type PersonalWordIds = { favourites: string[]; difficultWords: string[] };
+type PersonalWordIds = { favourites: string[]; difficultWords: string[] };
 
 export type ScopeContent = WordPool & {
   /** The volumes that contain `scopeWords`. */

@@ -20,7 +20,7 @@ export type MemoryState = {
   missedWords: Word[];
 };
 
-export type MemoryAction = { type: "flip"; cardIndex: number } | { type: "hideMismatch" };
+type MemoryAction = { type: "flip"; cardIndex: number } | { type: "hideMismatch" };
 
 export function createMemoryState(words: Word[], random: RandomSource): MemoryState {
   const cards = addDistinctWords([], words, PAIR_COUNT, random).flatMap((word): MemoryCard[] => [

@@ -1,6 +1,6 @@
 import type { Page } from "@/src/data/contentSchemas";
 
-export type AdjacentPages = { previousPage?: Page; nextPage?: Page };
+type AdjacentPages = { previousPage?: Page; nextPage?: Page };
 
 export function hasDigitalContent(page: Page): boolean {
   return page.videoIds.length + page.audioIds.length + page.wordIds.length > 0;
@@ -15,7 +15,7 @@ export function findAdjacentPages(pages: Page[], pageNumber: number): AdjacentPa
   };
 }
 
-export type PageLookup =
+type PageLookup =
   | { type: "found"; page: Page }
   | { type: "outOfRange" }
   | { type: "noContent"; nearestPages: Page[] };

@@ -8,7 +8,7 @@ const ABSENT_FRAMES_UNTIL_REOPEN = 3;
 /** Offers outlast the page, because a child moves the phone to tap one. */
 const ABSENT_FRAMES_UNTIL_OFFER_ENDS = 10;
 
-export type ScanState = {
+type ScanState = {
   /** The latest match: one page or two facing pages. */
   matchedPages: Page[];
   /** The number of consecutive frames that showed none of `matchedPages`. */

@@ -7,7 +7,7 @@ import { storageKeyPrefixes } from "./storageKeys";
 export type ReadResult<Value> = { value: Value; isValid: boolean };
 
 /** `json` is `undefined` for a missing key and `null` for text that is not JSON. */
-export type ValueParser<Value> = (json: unknown) => ReadResult<Value>;
+type ValueParser<Value> = (json: unknown) => ReadResult<Value>;
 
 const writeQueue = new PQueue({ concurrency: 1 });
 

@@ -8,7 +8,7 @@ import type { MediaLibrary } from "@/src/services/downloads/mediaLibrary";
 
 const PREFETCH_TIMEOUT_MS = 10_000;
 
-export type PrefetchedPictures = { status: "loading" | "ready" | "failed"; retryPrefetch(): void };
+type PrefetchedPictures = { status: "loading" | "ready" | "failed"; retryPrefetch(): void };
 
 async function prefetchPictures(urls: string[], mediaLibrary: MediaLibrary): Promise<true> {
   // Android's prefetch accepts only network URLs, and a local file needs none.

@@ -80,7 +80,7 @@ export function TracksTile({ page, trackType }: { page: Page; trackType: TrackTy
   const trackNumbers = tracks.map(({ trackNumber }) => trackNumber).join(", ");
   const subtitle =
     trackType === "video"
-      ? joinDetails(tracks.flatMap((video) => [video.title, formatSeconds(video.durationSec)]))
+      ? joinDetails(tracks.flatMap((video) => [formatSeconds(video.durationSec), video.title]))
       : t("page.trackNumbers", { count: tracks.length, numbers: trackNumbers });
 
   function handlePress(): void {

@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { LightStatusBar } from "@/src/components/ui/LightStatusBar";
 import { Screen } from "@/src/components/ui/Screen";
 import { screenStyles } from "@/src/components/ui/screenStyles";
+import { useLayout } from "@/src/hooks/useLayout";
 import { configureVideoPlayer, createVideoAdapter } from "@/src/services/playback/videoAdapter";
 import { videoPalette } from "@/src/theme/colors";
 import { spacing } from "@/src/theme/metrics";
@@ -26,6 +27,7 @@ const VIDEO_ASPECT_RATIO = 16 / 9;
 export function VideoPlayer({ page, track, onFailure }: PlayerProps): ReactNode {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
+  const { hasLargeText } = useLayout();
   const [isFullScreen, setIsFullScreen] = useFullScreen();
   const [hasSubtitles, setHasSubtitles] = useState(true);
   const player = useVideoPlayer({ uri: useInitialMediaUri(track.url) }, configureVideoPlayer);
@@ -57,7 +59,7 @@ export function VideoPlayer({ page, track, onFailure }: PlayerProps): ReactNode 
           <LightStatusBar />
           <PlayerHeader track={track} trackType="video" />
           <View style={styles.titleArea}>
-            <PlayerTitle track={track} pageNumber={page.number} />
+            {!hasLargeText && <PlayerTitle track={track} pageNumber={page.number} />}
           </View>
         </>
       )}

@@ -33,7 +33,7 @@ export function Button({
   style,
   ...pressableProps
 }: Props): ReactNode {
-  const { scale, isCompact } = useLayout();
+  const { scale, isCompact, hasLargeText } = useLayout();
   const palette = usePalette();
   const enabledColors = raisedColors ?? getFilledColors(palette);
   const buttonColors = pressableProps.disabled ? DISABLED_COLORS : enabledColors;
@@ -43,11 +43,11 @@ export function Button({
       style={[styles.button, { minHeight: isCompact ? MIN_TOUCH_SIZE : 52 * scale }, style]}
       {...pressableProps}
     >
-      {icon && <Icon name={icon} color={buttonColors.content} />}
+      {icon && !hasLargeText && <Icon name={icon} color={buttonColors.content} />}
       <AppText variant="bodyBold" color={buttonColors.content} isCentered style={styles.label}>
         {pressableProps.label}
       </AppText>
-      {trailingIcon && <Icon name={trailingIcon} color={buttonColors.content} />}
+      {trailingIcon && !hasLargeText && <Icon name={trailingIcon} color={buttonColors.content} />}
     </RaisedPressable>
   );
 }

@@ -3,23 +3,18 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useLayout } from "@/src/hooks/useLayout";
 import { MAX_FONT_SCALE, type TextVariant, textVariants } from "@/src/theme/typography";
+import { estimateWordWidthEm } from "@/src/theme/wordWidth";
 
 import { AppText, type AppTextProps } from "./AppText";
 
 type Props = AppTextProps & { variant: TextVariant; children: string };
-
-/** Estimates the width of `word` in Nunito ExtraBold, in multiples of the font size. */
-function estimateWordWidth(word: string): number {
-  const wideLetterCount = word.match(/[mwMW]/g)?.length ?? 0;
-  return 0.15 + word.length * 0.56 + wideLetterCount * 0.35;
-}
 
 /** Wraps between words, and shrinks until its longest word fits the parent's width. */
 export function FittedText({ variant, children, ...textProps }: Props): ReactNode {
   const [availableWidth, setAvailableWidth] = useState(0);
   const scale = useLayout().scale * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const fontSize = textVariants[variant].fontSize * scale;
-  const requiredWidth = Math.max(...children.split(" ").map(estimateWordWidth)) * fontSize;
+  const requiredWidth = Math.max(...children.split(" ").map(estimateWordWidthEm)) * fontSize;
   const sizeFactor = availableWidth > 0 ? Math.min(1, availableWidth / requiredWidth) : 1;
 
   return (

@@ -76,7 +76,12 @@ export function WordCard({ word }: { word: Word }): ReactNode {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.gap, padding: spacing.gap, paddingBottom: spacing.card },
   pictureArea: { flexGrow: 1, minHeight: 130, padding: spacing.screen, borderRadius: radii.button },
-  actions: { flexDirection: "row", justifyContent: "center", gap: spacing.gap },
+  actions: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.gap,
+  },
   translation: { flexShrink: 1, minWidth: 170 },
   example: { gap: spacing.tiny, padding: spacing.card },
 });
