@@ -1,7 +1,7 @@
 import { rmSync } from "node:fs";
 import path from "node:path";
 
-import { MODULE_PATH, replaceInFile, writeFixtureFile } from "@/scripts/sources/__tests__/courseFixture";
+import { MODULE_PATH, replaceInFile } from "@/scripts/sources/__tests__/courseFixture";
 
 import { createBuildDirectories, readJson, readModificationTimes, runBuild } from "./buildFixture";
 
