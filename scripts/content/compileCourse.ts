@@ -8,7 +8,9 @@ import { selectFingerprints } from "./fingerprints";
 import { readBook } from "./readBook";
 import { readVolumeMedia } from "./readVolumeMedia";
 
-async function readVolumeInput(source: VolumeSource): Promise<{ input?: VolumeInput; errorMessages: string[] }> {
+async function readVolumeInput(
+  source: VolumeSource,
+): Promise<{ input?: VolumeInput; errorMessages: string[] }> {
   const bookErrors: string[] = [];
   const mediaErrors: string[] = [];
   const [pageTexts, media] = await Promise.all([

@@ -34,7 +34,11 @@ function createPage(volume: VolumeSource, number: number, textFingerprint: strin
   };
 }
 
-function createContent({ source, media }: VolumeInput, pages: Page[], cast: Speaker[]): VolumeContent {
+function createContent(
+  { source, media }: VolumeInput,
+  pages: Page[],
+  cast: Speaker[],
+): VolumeContent {
   const { modules } = source;
   const exercises = modules.flatMap((module) => createAudioExercises(module, media, cast));
   const exercisesById = keyBy(exercises, "id");

@@ -1,7 +1,4 @@
-import type {
-  ModuleSource,
-  Speaker,
-} from "@/scripts/sources/sourceSchemas";
+import type { ModuleSource, Speaker } from "@/scripts/sources/sourceSchemas";
 import { indexSpeakers, listQuestions } from "@/scripts/sources/sourceSelectors";
 import type { AudioExercise, Module, QuizQuestion, Video, Word } from "@/src/data/contentSchemas";
 
@@ -63,7 +60,8 @@ export function createQuizQuestions(module: ModuleSource, media: VolumeMedia): Q
     const { id, prompt, answer } = question;
     const promptAudioUrl = media.getFile("questionAudio", id).url;
     const commonFields = { id, moduleId: module.id, promptText: prompt, promptAudioUrl, answer };
-    if (question.type === "build") return { ...commonFields, type: "build", tokens: question.tiles };
+    if (question.type === "build")
+      return { ...commonFields, type: "build", tokens: question.tiles };
     const { options } = question;
     return { ...commonFields, type: "choice", options, correctIndex: options.indexOf(answer) };
   });

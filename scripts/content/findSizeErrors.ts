@@ -9,4 +9,3 @@ export function findSizeErrors({ source, content }: CompiledVolume): string[] {
     `${source.directory}: the volume's JSON has ${sizeBytes} bytes; a phone stores at most ${MAX_VOLUME_JSON_BYTES}`,
   ];
 }
-

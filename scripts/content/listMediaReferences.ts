@@ -12,12 +12,20 @@ type MediaOwner = { id: string; kinds: MediaKind[]; source: FieldLocator; fieldP
 export type MediaReference = Omit<MediaOwner, "kinds"> & { kind: MediaKind; sourcePath: string };
 
 function listModuleOwners(source: ModuleSource): MediaOwner[] {
-  const createOwners = (records: { id: string }[], path: FieldPath, kinds: MediaKind[]): MediaOwner[] =>
+  const createOwners = (
+    records: { id: string }[],
+    path: FieldPath,
+    kinds: MediaKind[],
+  ): MediaOwner[] =>
     records.map(({ id }, index) => ({ id, kinds, source, fieldPath: [...path, index, "id"] }));
   return [
     { id: source.id, kinds: ["modulePicture"], source, fieldPath: ["id"] },
     ...createOwners(source.words, ["words"], ["wordPicture", "wordAudio"]),
-    ...createOwners(source.audioExercises, ["audioExercises"], ["exerciseAudio", "exerciseSubtitles"]),
+    ...createOwners(
+      source.audioExercises,
+      ["audioExercises"],
+      ["exerciseAudio", "exerciseSubtitles"],
+    ),
     ...createOwners(source.videos, ["videos"], ["video", "videoSubtitles"]),
     ...source.selfChecks.flatMap(({ questions }, index) =>
       createOwners(questions, ["selfChecks", index, "questions"], ["questionAudio"]),

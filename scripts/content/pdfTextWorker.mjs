@@ -11,7 +11,9 @@ export default async function extractDocumentTexts(data) {
   const library = await PDFiumLibrary.init();
   try {
     const document = await library.loadDocument(data);
-    const pageTexts = Array.from(document.pages(), (page) => page.getText().replace(/\s+/g, " ").trim());
+    const pageTexts = Array.from(document.pages(), (page) =>
+      page.getText().replace(/\s+/g, " ").trim(),
+    );
     document.destroy();
     return pageTexts;
   } finally {

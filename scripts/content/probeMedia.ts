@@ -22,7 +22,10 @@ async function readDurationSec(bytes: Buffer): Promise<number> {
  * Throws a `CommandError` unless `bytes` has the format that the extension of `filePath` names.
  * `durationSec` is 0 for pictures and subtitles.
  */
-export async function probeMedia(filePath: string, bytes: Buffer): Promise<{ durationSec: number }> {
+export async function probeMedia(
+  filePath: string,
+  bytes: Buffer,
+): Promise<{ durationSec: number }> {
   if (bytes.length === 0) throw new CommandError([`${filePath}: is empty`]);
   const extension = path.extname(filePath);
   try {

@@ -17,7 +17,9 @@ function findPagesBeyondBook(module: ModuleSource, pageCount: number): string[] 
 export async function readBook(volume: VolumeSource): Promise<string[]> {
   const bookPath = getBookPath(volume);
   const pageTexts = await extractPageTexts(bookPath);
-  const errorMessages = volume.modules.flatMap((module) => findPagesBeyondBook(module, pageTexts.length));
+  const errorMessages = volume.modules.flatMap((module) =>
+    findPagesBeyondBook(module, pageTexts.length),
+  );
   if (pageTexts.every((text) => text === "")) {
     errorMessages.push(`${bookPath}: has no text; export it with a text layer, not as images`);
   }

@@ -27,7 +27,9 @@ export type VolumeMedia = {
 async function readMediaFile(reference: MediaReference): Promise<MediaFile> {
   const { kind, id, sourcePath, source, fieldPath } = reference;
   if (!existsSync(sourcePath)) {
-    throw new CommandError([`${source.formatLocation(fieldPath)}: missing media file ${sourcePath}`]);
+    throw new CommandError([
+      `${source.formatLocation(fieldPath)}: missing media file ${sourcePath}`,
+    ]);
   }
   const bytes = await readSourceFile(sourcePath);
   const { durationSec } = await probeMedia(sourcePath, bytes);

@@ -24,7 +24,10 @@ async function readRelease(releasePath: string): Promise<Release | undefined> {
 }
 
 /** Returns the release in `release.json`, or the next version if `contentHash` differs. */
-export async function computeRelease(sourceDirectory: string, contentHash: string): Promise<Release> {
+export async function computeRelease(
+  sourceDirectory: string,
+  contentHash: string,
+): Promise<Release> {
   const previous = await readRelease(path.join(sourceDirectory, RELEASE_FILE_NAME));
   if (previous?.contentHash === contentHash) return previous;
 

@@ -34,7 +34,10 @@ async function readBuildRecord(outputDirectory: string): Promise<string[]> {
 }
 
 /** Throws a `CommandError` if `writeSite` would replace or delete a file that no build wrote. */
-export async function assertOutputWritable(outputDirectory: string, volumes: CompiledVolume[]): Promise<void> {
+export async function assertOutputWritable(
+  outputDirectory: string,
+  volumes: CompiledVolume[],
+): Promise<void> {
   const previousPaths = await readBuildRecord(outputDirectory);
   assertNoErrors(
     difference(listSitePaths(volumes), previousPaths)

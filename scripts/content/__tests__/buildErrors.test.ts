@@ -1,7 +1,11 @@
 import { existsSync, rmSync } from "node:fs";
 import path from "node:path";
 
-import { MODULE_PATH, replaceInFile, writeFixtureFile } from "@/scripts/sources/__tests__/courseFixture";
+import {
+  MODULE_PATH,
+  replaceInFile,
+  writeFixtureFile,
+} from "@/scripts/sources/__tests__/courseFixture";
 
 import { createBuildDirectories, createPdf, readJson, runBuild } from "./buildFixture";
 
@@ -32,7 +36,9 @@ test("lists the errors of sources, books and media at once, without a stack trac
     'a1-1/modules/01.yaml:14: pages[0].words[1]: unknown id "tor"',
     "a1-1/modules/01.yaml:22: pages[1].number: page 3 is beyond the PDF, whose last page is 2",
     "a1-1/book.pdf: has no text; export it with a text layer, not as images",
-    expect.stringContaining("a1-1/media/listening/gruss.vtt: is not a readable .vtt file (webVttText has no cues"),
+    expect.stringContaining(
+      "a1-1/media/listening/gruss.vtt: is not a readable .vtt file (webVttText has no cues",
+    ),
     "a1-1/media/listening/pause.vtt:4: invalid encoding; save it as UTF-8",
     "a1-1/media/quiz/q1.m4a: is empty",
     expect.stringContaining("a1-1/media/videos/artikel.mp4: is not a readable .mp4 file"),

@@ -3,7 +3,12 @@ import path from "node:path";
 
 import { PDFDocument } from "pdf-lib";
 
-import { createCourseSources, createTemporaryDirectory, runScript, writeFixtureFile } from "@/scripts/sources/__tests__/courseFixture";
+import {
+  createCourseSources,
+  createTemporaryDirectory,
+  runScript,
+  writeFixtureFile,
+} from "@/scripts/sources/__tests__/courseFixture";
 
 const CLASSROOM_TEXT = "Unsere Klasse lernt heute viele neue Wörter zusammen";
 export const BREAK_TEXT = "Nach zwei Stunden spielen alle Kinder draußen Fußball";
@@ -58,5 +63,7 @@ export function readModificationTimes(directory: string) {
     .sort()
     .map((relativePath) => ({ relativePath, stats: statSync(path.join(directory, relativePath)) }))
     .filter(({ stats }) => stats.isFile());
-  return Object.fromEntries(entries.map(({ relativePath, stats }) => [relativePath, stats.mtimeMs]));
+  return Object.fromEntries(
+    entries.map(({ relativePath, stats }) => [relativePath, stats.mtimeMs]),
+  );
 }

@@ -1,5 +1,8 @@
 import { listMediaReferences } from "@/scripts/content/listMediaReferences";
-import { createCourseSources, removeDirectoryPrefix } from "@/scripts/sources/__tests__/courseFixture";
+import {
+  createCourseSources,
+  removeDirectoryPrefix,
+} from "@/scripts/sources/__tests__/courseFixture";
 import { loadCourse } from "@/scripts/sources/loadCourse";
 
 const directory = createCourseSources();

@@ -3,7 +3,10 @@ import path from "node:path";
 import { PDFDocument, StandardFonts } from "pdf-lib";
 
 import { extractPageTexts } from "@/scripts/content/extractPageTexts";
-import { createTemporaryDirectory, writeFixtureFile } from "@/scripts/sources/__tests__/courseFixture";
+import {
+  createTemporaryDirectory,
+  writeFixtureFile,
+} from "@/scripts/sources/__tests__/courseFixture";
 
 test("joins a word that changes its font, but not the columns of one line", async () => {
   const directory = createTemporaryDirectory();

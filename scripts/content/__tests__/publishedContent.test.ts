@@ -4,7 +4,12 @@ import path from "node:path";
 import mapValues from "lodash/mapValues";
 import sum from "lodash/sum";
 
-import { type ContentManifest, contentManifestSchema, type VolumeContent, volumeContentSchema } from "@/src/data/contentSchemas";
+import {
+  type ContentManifest,
+  contentManifestSchema,
+  type VolumeContent,
+  volumeContentSchema,
+} from "@/src/data/contentSchemas";
 
 import { createBuildDirectories, readJson, runBuild } from "./buildFixture";
 
@@ -49,7 +54,9 @@ test("gives every PDF page a record", () => {
 });
 
 test("takes a page's fingerprint from the PDF", () => {
-  expect(content.pages[1].textFingerprint.join(" ")).toBe("unsere klasse lernt heute viele neue wörter zusammen");
+  expect(content.pages[1].textFingerprint.join(" ")).toBe(
+    "unsere klasse lernt heute viele neue wörter zusammen",
+  );
 });
 
 test("numbers the tracks in page order", () => {
@@ -83,7 +90,10 @@ test("turns the self-checks into quiz questions", () => {
 });
 
 test("records the size of each published media file and their sum", () => {
-  const fileSizes = mapValues(content.mediaSizes, (_, url) => statSync(path.join(outputDirectory, url)).size);
+  const fileSizes = mapValues(
+    content.mediaSizes,
+    (_, url) => statSync(path.join(outputDirectory, url)).size,
+  );
 
   expect(Object.keys(fileSizes)).toHaveLength(10);
   expect(content.mediaSizes).toEqual(fileSizes);

@@ -17,7 +17,9 @@ beforeEach(async () => {
 
 function listChangedFiles() {
   const times = readModificationTimes(output);
-  return Object.keys({ ...initialTimes, ...times }).filter((name) => times[name] !== initialTimes[name]);
+  return Object.keys({ ...initialTimes, ...times }).filter(
+    (name) => times[name] !== initialTimes[name],
+  );
 }
 
 test("a corrected translation changes only its volume's JSON and the manifest", () => {

@@ -9,7 +9,11 @@ function createVolumes(pageTexts) {
   return selectFingerprints(pageTexts).map((textFingerprint, index) => {
     const volumeId = `a1-${index + 1}`;
     const page = { id: `${volumeId}-p1`, volumeId, number: 1, moduleId: "schule", textFingerprint };
-    return { source: { directory: volumeId }, content: { pages: [page] }, pageTexts: [pageTexts[index]] };
+    return {
+      source: { directory: volumeId },
+      content: { pages: [page] },
+      pageTexts: [pageTexts[index]],
+    };
   });
 }
 

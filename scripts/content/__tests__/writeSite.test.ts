@@ -2,7 +2,10 @@ import { readdirSync, utimesSync } from "node:fs";
 import path from "node:path";
 
 import { assertOutputWritable, writeSite } from "@/scripts/content/writeSite";
-import { createTemporaryDirectory, writeFixtureFile } from "@/scripts/sources/__tests__/courseFixture";
+import {
+  createTemporaryDirectory,
+  writeFixtureFile,
+} from "@/scripts/sources/__tests__/courseFixture";
 
 import { readModificationTimes } from "./buildFixture";
 
@@ -17,12 +20,17 @@ test("rewrites no file of an unchanged site", async () => {
   const output = createTemporaryDirectory();
   await writeSite(output, MANIFEST, createVolumes(["media/gruss.vtt"]));
   for (const relativePath of Object.keys(readModificationTimes(output))) {
- utimesSync(path.join(output, relativePath), 0, 0);
-}
+    utimesSync(path.join(output, relativePath), 0, 0);
+  }
 
   await writeSite(output, MANIFEST, createVolumes(["media/gruss.vtt"]));
 
-  expect(readModificationTimes(output)).toEqual({ ".build-files": 0, "manifest.json": 0, "media/gruss.vtt": 0, "volumes/a1-1/content.json": 0 });
+  expect(readModificationTimes(output)).toEqual({
+    ".build-files": 0,
+    "manifest.json": 0,
+    "media/gruss.vtt": 0,
+    "volumes/a1-1/content.json": 0,
+  });
 });
 
 test("deletes its own obsolete file and keeps a file that it did not write", async () => {
@@ -39,5 +47,7 @@ test("refuses a build record with a path outside the output directory", async ()
   const output = createTemporaryDirectory();
   writeFixtureFile(output, ".build-files", "../notes.json");
 
-  await expect(assertOutputWritable(output, [])).rejects.toThrow('.build-files: invalid path "../notes.json"');
+  await expect(assertOutputWritable(output, [])).rejects.toThrow(
+    '.build-files: invalid path "../notes.json"',
+  );
 });
