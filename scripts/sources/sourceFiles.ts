@@ -35,7 +35,8 @@ export function decodeText(filePath: string, bytes: Buffer): string {
 }
 
 export async function readTextFile(filePath: string): Promise<string> {
-  return decodeText(filePath, await readSourceFile(filePath));
+  // A pasted no-break space looks like a space, but YAML accepts none after a key.
+  return decodeText(filePath, await readSourceFile(filePath)).replaceAll("\u00A0", " ");
 }
 
 /** Returns the normalized, non-empty lines of `filePath`. */

@@ -31,6 +31,7 @@ test.each([
   ["CR", MODULE_YAML.replaceAll("\n", "\r")],
   ["decomposed umlauts", MODULE_YAML.normalize("NFD")],
   ["a capitalized article", MODULE_YAML.replace("article: die", "article: Die")],
+  ["no-break spaces", MODULE_YAML.replaceAll(": ", ":\u00A0")],
   ["stray spaces", MODULE_YAML.replace("In der Schule", '" In  der\u00A0Schule "  ')],
 ])("loads a file with %s like a clean one", async (_, text) => {
   const expected = JSON.stringify(await loadFirstModule());
