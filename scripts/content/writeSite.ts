@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, readFileSync, rmSync } from "node:fs";
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import difference from "lodash/difference";
@@ -58,6 +58,12 @@ function writeIfChanged(filePath: string, bytes: Buffer): void {
   writeFileAtomic.sync(filePath, bytes, { fsync: false });
 }
 
+/** No published file refers to a new media URL yet, so it needs no slower, atomic write. */
+function writeMediaFile(filePath: string, bytes: Buffer): void {
+  if (existsSync(filePath)) writeIfChanged(filePath, bytes);
+  else writeFileSync(filePath, bytes);
+}
+
 /** Writes each file before the file that refers to it, so a running server stays consistent. */
 export async function writeSite(
   outputDirectory: string,
@@ -71,8 +77,9 @@ export async function writeSite(
 
   // Recording first lets the next build replace or delete the files of an interrupted one.
   writeText(BUILD_RECORD_PATH, union(paths, previousPaths).join("\n"));
+  mkdirSync(path.join(outputDirectory, "media"), { recursive: true });
   for (const { url, sourcePath } of volumes.flatMap(({ media }) => media.files)) {
-    writeIfChanged(path.join(outputDirectory, url), readFileSync(sourcePath));
+    writeMediaFile(path.join(outputDirectory, url), readFileSync(sourcePath));
   }
   for (const volume of volumes) {
     writeText(getVolumePath(volume), JSON.stringify(volume.content));

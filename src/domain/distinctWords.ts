@@ -32,6 +32,7 @@ export function addDistinctWords(
   count: number,
   random: RandomSource,
 ): Word[] {
+  if (words.length >= count) return words;
   const distinctWords = [...words];
   const remainingCandidates = [...candidates];
   while (distinctWords.length < count && remainingCandidates.length > 0) {
