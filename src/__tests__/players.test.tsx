@@ -85,6 +85,8 @@ describe.each([VIDEO, LISTENING])("the $name", (track) => {
 
   test("re-renders only the seek bar as its position advances", async () => {
     const { player } = await startPlaying(track);
+    // The subtitles arrive on their own, and would count as a further update.
+    if (track === VIDEO) await screen.findByText("Hallo, Jonas!");
     const countUpdated = trackUpdates();
 
     advancePlayer(player, 2);
