@@ -4,7 +4,7 @@ import { expect } from "@playwright/test";
 import escapeRegExp from "lodash/escapeRegExp";
 
 import type { Word } from "@/src/data/contentSchemas";
-import { isLetter } from "@/src/domain/letters";
+import { hasLetter } from "@/src/domain/letters";
 import type { Round } from "@/src/domain/rounds";
 import { formatWord } from "@/src/domain/words";
 import en from "@/src/i18n/en.json";
@@ -56,7 +56,7 @@ export async function missLettersWord(app: AppDriver, word: Word) {
 }
 
 export async function spellWord(app: AppDriver, word: Word) {
-  for (const letter of [...word.lemma].filter(isLetter)) {
+  for (const letter of [...word.lemma].filter(hasLetter)) {
     await pressControl(app.getByRole("button", createLabelPattern(letter)).first());
   }
 }

@@ -17,8 +17,8 @@ export type LettersState = LetterPuzzle & {
   wrongTileIndexes: number[];
 };
 
-export function isLetter(character: string): boolean {
-  return LETTER_PATTERN.test(character);
+export function hasLetter(text: string): boolean {
+  return LETTER_PATTERN.test(text);
 }
 
 export function createLetterPuzzle(lemma: string, random: RandomSource): LetterPuzzle {
@@ -26,7 +26,7 @@ export function createLetterPuzzle(lemma: string, random: RandomSource): LetterP
   const characters = [...text];
   const absentLetters = DECOY_LETTERS.filter((letter) => !text.toLowerCase().includes(letter));
   const decoys = sampleItems(absentLetters, DECOY_COUNT, random);
-  return { characters, tiles: shuffleItems([...characters.filter(isLetter), ...decoys], random) };
+  return { characters, tiles: shuffleItems([...characters.filter(hasLetter), ...decoys], random) };
 }
 
 export function createLettersState(puzzle: LetterPuzzle): LettersState {
@@ -36,7 +36,7 @@ export function createLettersState(puzzle: LetterPuzzle): LettersState {
 /** Returns the index of the next letter in `characters`, or their count when the word is spelled. */
 export function getCursorIndex({ characters, usedTileIndexes }: LettersState): number {
   const letterIndexes = characters.flatMap((character, index) =>
-    isLetter(character) ? index : [],
+    hasLetter(character) ? index : [],
   );
   return letterIndexes.at(usedTileIndexes.length) ?? characters.length;
 }

@@ -2,7 +2,7 @@ import type { Word } from "@/src/data/contentSchemas";
 import { type Game, GAMES } from "@/src/storage/recordSchemas";
 
 import { addDistinctWords } from "./distinctWords";
-import { createLetterPuzzle, isLetter, type LetterPuzzle } from "./letters";
+import { createLetterPuzzle, hasLetter, type LetterPuzzle } from "./letters";
 import { type RandomSource, sampleItems, shuffleItems } from "./random";
 
 const ROUND_COUNT = 10;
@@ -22,7 +22,7 @@ export type WordPool = { scopeWords: Word[]; volumeWords: Word[] };
 
 function isUsableWord(game: Game, word: Word): boolean {
   if (game === "articles") return word.article !== "none" && !word.isPluralOnly;
-  if (game === "letters") return [...word.lemma].some(isLetter);
+  if (game === "letters") return hasLetter(word.lemma);
   return true;
 }
 

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
-import { getCursorIndex, isLetter, type LettersState } from "@/src/domain/letters";
+import { getCursorIndex, hasLetter, type LettersState } from "@/src/domain/letters";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useLayout } from "@/src/hooks/useLayout";
 import { usePalette } from "@/src/hooks/usePalette";
@@ -29,7 +29,7 @@ export function LetterSlots({ state, color }: Props): ReactNode {
   const slotsPerRow = Math.ceil(characters.length / Math.ceil(characters.length / maxSlotsPerRow));
   const label = t("games.spelledSoFar", {
     letters: characters.slice(0, cursorIndex).join(" "),
-    count: characters.filter(isLetter).length,
+    count: characters.filter(hasLetter).length,
   });
   useAnnouncement(state.usedTileIndexes.length > 0 ? label : undefined);
 
@@ -42,7 +42,7 @@ export function LetterSlots({ state, color }: Props): ReactNode {
               key={index}
               style={[
                 { flexShrink: 1, width: MAX_SLOT_WIDTH * scale },
-                isLetter(characters[index]) && styles.underline,
+                hasLetter(characters[index]) && styles.underline,
                 index === cursorIndex && { borderColor: palette.main },
               ]}
             >
@@ -54,7 +54,7 @@ export function LetterSlots({ state, color }: Props): ReactNode {
                 isCentered
                 isGerman
               >
-                {index < cursorIndex || !isLetter(characters[index]) ? characters[index] : " "}
+                {index < cursorIndex || !hasLetter(characters[index]) ? characters[index] : " "}
               </AppText>
             </View>
           ))}
