@@ -16,16 +16,27 @@ export function assertNoErrors(errorMessages: string[]): void {
   if (errorMessages.length > 0) throw new CommandError(errorMessages);
 }
 
-/** On a `CommandError` of `operation`, appends to `errorMessages` and resolves to `undefined`. */
-export async function collectErrors<Result>(
+function appendErrorMessages(error: unknown, errorMessages: string[]): undefined {
+  if (!(error instanceof CommandError)) throw error;
+  errorMessages.push(...error.errorMessages);
+}
+
+/** On a `CommandError` of `operation`, appends to `errorMessages` and returns `undefined`. */
+export function collectErrors<Result>(
+  operation: () => Result,
+  errorMessages: string[],
+): Result | undefined {
+  try {
+    return operation();
+  } catch (error) {
+    return appendErrorMessages(error, errorMessages);
+  }
+}
+
+/** Like `collectErrors`, for an asynchronous `operation`. */
+export function collectRejection<Result>(
   operation: Promise<Result>,
   errorMessages: string[],
 ): Promise<Result | undefined> {
-  try {
-    return await operation;
-  } catch (error) {
-    if (!(error instanceof CommandError)) throw error;
-    errorMessages.push(...error.errorMessages);
-    return undefined;
-  }
+  return operation.catch((error) => appendErrorMessages(error, errorMessages));
 }

@@ -28,12 +28,12 @@ export async function buildContent({
   const contents = compiledVolumes.map(({ content }) => content);
 
   const contentHash = hash("sha256", JSON.stringify({ volumes, contents }));
-  const release = await computeRelease(sourceDirectory, contentHash);
+  const release = computeRelease(sourceDirectory, contentHash);
   const manifest = { version: release.version, publishedAt: release.publishedAt, volumes };
-  await assertOutputWritable(outputDirectory, compiledVolumes);
+  assertOutputWritable(outputDirectory, compiledVolumes);
 
   // Saving the version before publishing it ensures that no two contents share a version.
-  await writeRelease(sourceDirectory, release);
-  await writeSite(outputDirectory, manifest, compiledVolumes);
+  writeRelease(sourceDirectory, release);
+  writeSite(outputDirectory, manifest, compiledVolumes);
   return { manifest, contents, warnings: findPageWarnings(compiledVolumes) };
 }

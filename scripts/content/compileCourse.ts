@@ -1,21 +1,22 @@
-import { assertNoErrors, collectErrors } from "@/scripts/command/CommandError";
+import { assertNoErrors, collectRejection } from "@/scripts/command/CommandError";
 import { inspectCourse } from "@/scripts/sources/loadCourse";
 import type { VolumeSource } from "@/scripts/sources/sourceSchemas";
 
 import { type CompiledVolume, compileVolume, type VolumeInput } from "./compileVolume";
 import { findSizeErrors } from "./findSizeErrors";
 import { selectFingerprints } from "./fingerprints";
-import { readBook } from "./readBook";
+import { type PendingBooks, readBook, startReadingBooks } from "./readBook";
 import { readVolumeMedia } from "./readVolumeMedia";
 
 async function readVolumeInput(
   source: VolumeSource,
+  pendingBooks: PendingBooks,
 ): Promise<{ input?: VolumeInput; errorMessages: string[] }> {
   const bookErrors: string[] = [];
   const mediaErrors: string[] = [];
   const [pageTexts, media] = await Promise.all([
-    collectErrors(readBook(source), bookErrors),
-    collectErrors(readVolumeMedia(source), mediaErrors),
+    collectRejection(readBook(source, pendingBooks), bookErrors),
+    collectRejection(readVolumeMedia(source), mediaErrors),
   ]);
   const input = pageTexts && media ? { source, media, pageTexts } : undefined;
   return { input, errorMessages: [...bookErrors, ...mediaErrors] };
@@ -23,8 +24,12 @@ async function readVolumeInput(
 
 /** Returns the published form of each volume, or throws a `CommandError`. Writes nothing. */
 export async function compileCourse(sourceDirectory: string): Promise<CompiledVolume[]> {
-  const { course, errorMessages } = await inspectCourse(sourceDirectory);
-  const results = await Promise.all(course.volumes.map(readVolumeInput));
+  // The PDFs take longest, so their worker starts first.
+  const pendingBooks = startReadingBooks(sourceDirectory);
+  const { course, errorMessages } = inspectCourse(sourceDirectory);
+  const results = await Promise.all(
+    course.volumes.map((volume) => readVolumeInput(volume, pendingBooks)),
+  );
   assertNoErrors([...errorMessages, ...results.flatMap((result) => result.errorMessages)]);
   const inputs = results.flatMap(({ input }) => input ?? []);
 

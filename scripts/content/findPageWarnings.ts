@@ -29,7 +29,7 @@ export function findPageWarnings(volumes: CompiledVolume[]): string[] {
       if (page.moduleId === null) return [];
       const cause = findMismatchCause(page, pageTexts[index], coursePages);
       if (!cause) return [];
-      return `${getBookPath(source)}: page ${page.number} ${cause}, so a scan cannot identify it`;
+      return `${getBookPath(source.directory)}: page ${page.number} ${cause}, so a scan cannot identify it`;
     }),
   );
 }

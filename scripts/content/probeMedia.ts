@@ -1,21 +1,37 @@
 import path from "node:path";
 
 import { fileTypeFromBuffer } from "file-type";
-import { parseBuffer } from "music-metadata";
+import { BufferSource, Input, MP4, QTFF } from "mediabunny";
 
 import { CommandError } from "@/scripts/command/CommandError";
 import { decodeText } from "@/scripts/sources/sourceFiles";
 import { parseCues } from "@/src/data/cues";
 
+/** A WebP file starts with "RIFF" and the count of the bytes that follow this header. */
+const RIFF_HEADER = { countOffset: 4, sizeBytes: 8 };
+const DURATION_TOLERANCE_SEC = 0.2;
+
 async function assertValidPicture(bytes: Buffer): Promise<void> {
   const fileType = await fileTypeFromBuffer(bytes);
   if (fileType?.ext !== "webp") throw new Error(`found ${fileType?.mime ?? "an unknown format"}`);
+
+  const declaredBytes = RIFF_HEADER.sizeBytes + bytes.readUInt32LE(RIFF_HEADER.countOffset);
+  if (bytes.length < declaredBytes) {
+    throw new Error(`truncated after ${bytes.length} of ${declaredBytes} bytes`);
+  }
 }
 
 async function readDurationSec(bytes: Buffer): Promise<number> {
-  const { format } = await parseBuffer(bytes, "audio/mp4", { skipCovers: true });
-  if (!format.duration) throw new Error("found no MP4 audio track");
-  return Math.max(1, Math.round(format.duration));
+  const input = new Input({ source: new BufferSource(bytes), formats: [MP4, QTFF] });
+  const track = await input.getPrimaryAudioTrack();
+  if (!track) throw new Error("found no audio track");
+
+  const endSec = await track.computeDuration();
+  const declaredEndSec = await track.getDurationFromMetadata();
+  if (declaredEndSec && endSec < declaredEndSec - DURATION_TOLERANCE_SEC) {
+    throw new Error(`truncated after ${endSec.toFixed(1)} of ${declaredEndSec.toFixed(1)} s`);
+  }
+  return Math.max(1, Math.round(endSec - (await track.getFirstTimestamp())));
 }
 
 /**

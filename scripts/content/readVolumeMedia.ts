@@ -2,16 +2,14 @@ import { hash } from "node:crypto";
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-import compact from "lodash/compact";
 import kebabCase from "lodash/kebabCase";
 
-import { assertNoErrors, collectErrors, CommandError } from "@/scripts/command/CommandError";
+import { assertNoErrors, collectRejection, CommandError } from "@/scripts/command/CommandError";
 import { getMediaPath, type MediaKind } from "@/scripts/sources/mediaPaths";
 import { readSourceFile } from "@/scripts/sources/sourceFiles";
 import type { VolumeSource } from "@/scripts/sources/sourceSchemas";
 
 import { listMediaReferences, type MediaReference } from "./listMediaReferences";
-import { mapConcurrently } from "./mapConcurrently";
 import { probeMedia } from "./probeMedia";
 
 const URL_HASH_LENGTH = 8;
@@ -31,7 +29,7 @@ async function readMediaFile(reference: MediaReference): Promise<MediaFile> {
       `${source.formatLocation(fieldPath)}: missing media file ${sourcePath}`,
     ]);
   }
-  const bytes = await readSourceFile(sourcePath);
+  const bytes = readSourceFile(sourcePath);
   const { durationSec } = await probeMedia(sourcePath, bytes);
   const contentHash = hash("sha256", bytes).slice(0, URL_HASH_LENGTH);
   const url = `media/${kebabCase(kind)}-${id}.${contentHash}${path.extname(sourcePath)}`;
@@ -41,12 +39,13 @@ async function readMediaFile(reference: MediaReference): Promise<MediaFile> {
 /** Throws one `CommandError` for all missing, empty and unreadable media files of `volume`. */
 export async function readVolumeMedia(volume: VolumeSource): Promise<VolumeMedia> {
   const errorMessages: string[] = [];
-  const results = await mapConcurrently(listMediaReferences(volume), (reference) =>
-    collectErrors(readMediaFile(reference), errorMessages),
-  );
+  const files: MediaFile[] = [];
+  for (const reference of listMediaReferences(volume)) {
+    const file = await collectRejection(readMediaFile(reference), errorMessages);
+    if (file) files.push(file);
+  }
   assertNoErrors(errorMessages.sort());
 
-  const files = compact(results);
   const filesByPath = new Map(files.map((file) => [file.sourcePath, file]));
 
   function getOptionalFile(kind: MediaKind, id: string): MediaFile | undefined {

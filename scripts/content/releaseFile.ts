@@ -16,27 +16,24 @@ const releaseSchema = contentManifestSchema
 
 type Release = z.infer<typeof releaseSchema>;
 
-async function readRelease(releasePath: string): Promise<Release | undefined> {
+function readRelease(releasePath: string): Release | undefined {
   if (!existsSync(releasePath)) return undefined;
   // JSON is a subset of YAML, and this reader reports a merge conflict by its line.
-  const { data } = await readYamlFile(releasePath, releaseSchema);
+  const { data } = readYamlFile(releasePath, releaseSchema);
   return data;
 }
 
 /** Returns the release in `release.json`, or the next version if `contentHash` differs. */
-export async function computeRelease(
-  sourceDirectory: string,
-  contentHash: string,
-): Promise<Release> {
-  const previous = await readRelease(path.join(sourceDirectory, RELEASE_FILE_NAME));
+export function computeRelease(sourceDirectory: string, contentHash: string): Release {
+  const previous = readRelease(path.join(sourceDirectory, RELEASE_FILE_NAME));
   if (previous?.contentHash === contentHash) return previous;
 
   const version = (previous?.version ?? 0) + 1;
   return { version, publishedAt: new Date().toISOString(), contentHash };
 }
 
-export async function writeRelease(sourceDirectory: string, release: Release): Promise<void> {
+export function writeRelease(sourceDirectory: string, release: Release): void {
   const releasePath = path.join(sourceDirectory, RELEASE_FILE_NAME);
-  if (isEqual(await readRelease(releasePath), release)) return;
-  await writeFileAtomic(releasePath, `${JSON.stringify(release, null, 2)}\n`);
+  if (isEqual(readRelease(releasePath), release)) return;
+  writeFileAtomic.sync(releasePath, `${JSON.stringify(release, null, 2)}\n`);
 }

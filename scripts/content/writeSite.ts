@@ -25,20 +25,17 @@ function listSitePaths(volumes: CompiledVolume[]): string[] {
   return [...mediaPaths, ...volumes.map(getVolumePath), MANIFEST_PATH];
 }
 
-async function readBuildRecord(outputDirectory: string): Promise<string[]> {
+function readBuildRecord(outputDirectory: string): string[] {
   const recordPath = path.join(outputDirectory, BUILD_RECORD_PATH);
-  const paths = existsSync(recordPath) ? await readTextLines(recordPath) : [];
+  const paths = existsSync(recordPath) ? readTextLines(recordPath) : [];
   const invalidPaths = paths.filter((entry) => !RECORDED_PATH_PATTERN.test(entry));
   assertNoErrors(invalidPaths.map((entry) => `${recordPath}: invalid path "${entry}"`));
   return paths;
 }
 
 /** Throws a `CommandError` if `writeSite` would replace or delete a file that no build wrote. */
-export async function assertOutputWritable(
-  outputDirectory: string,
-  volumes: CompiledVolume[],
-): Promise<void> {
-  const previousPaths = await readBuildRecord(outputDirectory);
+export function assertOutputWritable(outputDirectory: string, volumes: CompiledVolume[]): void {
+  const previousPaths = readBuildRecord(outputDirectory);
   assertNoErrors(
     difference(listSitePaths(volumes), previousPaths)
       .map((relativePath) => path.join(outputDirectory, relativePath))
@@ -65,15 +62,15 @@ function writeMediaFile(filePath: string, bytes: Buffer): void {
 }
 
 /** Writes each file before the file that refers to it, so a running server stays consistent. */
-export async function writeSite(
+export function writeSite(
   outputDirectory: string,
   manifest: ContentManifest,
   volumes: CompiledVolume[],
-): Promise<void> {
+): void {
   const writeText = (relativePath: string, text: string): void =>
     writeIfChanged(path.join(outputDirectory, relativePath), Buffer.from(text));
   const paths = listSitePaths(volumes);
-  const previousPaths = await readBuildRecord(outputDirectory);
+  const previousPaths = readBuildRecord(outputDirectory);
 
   // Recording first lets the next build replace or delete the files of an interrupted one.
   writeText(BUILD_RECORD_PATH, union(paths, previousPaths).join("\n"));

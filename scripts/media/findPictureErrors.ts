@@ -2,7 +2,7 @@ import isObject from "lodash/isObject";
 import uniq from "lodash/uniq";
 import sharp from "sharp";
 
-import { collectErrors, CommandError } from "@/scripts/command/CommandError";
+import { collectRejection, CommandError } from "@/scripts/command/CommandError";
 
 import { readPictureSvg } from "./artwork";
 
@@ -30,7 +30,7 @@ export async function findPictureErrors(
 ): Promise<string[]> {
   const errorMessages: string[] = [];
   for (const picture of uniq(listPictures(source))) {
-    await collectErrors(assertValidPicture(sourceDirectory, picture), errorMessages);
+    await collectRejection(assertValidPicture(sourceDirectory, picture), errorMessages);
   }
   return errorMessages.map((message) => `${filePath}: ${message}`);
 }

@@ -42,9 +42,9 @@ async function renderVolume(
 
 runCommand(async () => {
   const { sourceDirectory, volumeIds, filter } = parseOptions(process.argv.slice(2));
-  const course = await loadCourse(sourceDirectory, volumeIds);
+  const course = loadCourse(sourceDirectory, volumeIds);
   if (filter.moduleNumber) assertModuleExists(course, filter.moduleNumber);
-  const applyLexicon = await loadLexicon(sourceDirectory);
+  const applyLexicon = loadLexicon(sourceDirectory);
   const synthesizeSpeech = createSynthesizer();
   const browser = createLazyBrowser();
   try {

@@ -21,9 +21,13 @@ import { validateQuestions } from "./validateQuestions";
 import { findUnknownIds, validateReferences } from "./validateReferences";
 import { listSpeakerReferences, validateSpeakers } from "./validateSpeakers";
 
-async function selectVolumeIds(sourceDirectory: string, volumeIds?: string[]): Promise<string[]> {
-  const names = await listVisibleNames(sourceDirectory);
-  const availableIds = names.filter((name) => isVolumeDirectory(path.join(sourceDirectory, name)));
+export function listVolumeIds(sourceDirectory: string): string[] {
+  const names = listVisibleNames(sourceDirectory);
+  return names.filter((name) => isVolumeDirectory(path.join(sourceDirectory, name)));
+}
+
+function selectVolumeIds(sourceDirectory: string, volumeIds?: string[]): string[] {
+  const availableIds = listVolumeIds(sourceDirectory);
   if (availableIds.length === 0) {
     throw new CommandError([`${sourceDirectory}: expected at least one <volume id>/volume.yaml`]);
   }
@@ -57,14 +61,12 @@ function findSpeakerErrors(
 }
 
 /** Returns the errors of all files, and a course of the files that satisfy their schemas. */
-export async function inspectCourse(
+export function inspectCourse(
   sourceDirectory: string,
   volumeIds?: string[],
-): Promise<{ course: CourseSource; errorMessages: string[] }> {
-  const selectedIds = await selectVolumeIds(sourceDirectory, volumeIds);
-  const loadedVolumes = await Promise.all(
-    selectedIds.map((id) => loadVolume(path.join(sourceDirectory, id))),
-  );
+): { course: CourseSource; errorMessages: string[] } {
+  const selectedIds = selectVolumeIds(sourceDirectory, volumeIds);
+  const loadedVolumes = selectedIds.map((id) => loadVolume(path.join(sourceDirectory, id)));
   const volumes = loadedVolumes.flatMap((loaded) => loaded.volume ?? []);
   const modules = loadedVolumes.flatMap((loaded) => loaded.modules);
   const errorMessages = [
@@ -75,7 +77,7 @@ export async function inspectCourse(
   ];
 
   const castPath = path.join(sourceDirectory, "cast.yaml");
-  const castFile = await collectErrors(readYamlFile(castPath, castSchema), errorMessages);
+  const castFile = collectErrors(() => readYamlFile(castPath, castSchema), errorMessages);
   if (castFile) errorMessages.push(...findSpeakerErrors(castFile, volumes, modules));
 
   const cast = castFile?.data ?? [];
@@ -89,11 +91,8 @@ export async function inspectCourse(
  * Returns the validated course in `sourceDirectory` with its volumes sorted by code, or throws one
  * `CommandError` with the errors of all files. `volumeIds` limits loading to those volumes.
  */
-export async function loadCourse(
-  sourceDirectory: string,
-  volumeIds?: string[],
-): Promise<CourseSource> {
-  const { course, errorMessages } = await inspectCourse(sourceDirectory, volumeIds);
+export function loadCourse(sourceDirectory: string, volumeIds?: string[]): CourseSource {
+  const { course, errorMessages } = inspectCourse(sourceDirectory, volumeIds);
   assertNoErrors(errorMessages);
   return course;
 }

@@ -32,8 +32,8 @@ export function isVolumeDirectory(directory: string): boolean {
   );
 }
 
-async function loadModules(directory: string, errorMessages: string[]): Promise<ModuleSource[]> {
-  const fileNames = await collectErrors(listVisibleNames(directory), errorMessages);
+function loadModules(directory: string, errorMessages: string[]): ModuleSource[] {
+  const fileNames = collectErrors(() => listVisibleNames(directory), errorMessages);
   if (fileNames?.length === 0)
     errorMessages.push(`${directory}: expected at least one module file`);
 
@@ -44,20 +44,20 @@ async function loadModules(directory: string, errorMessages: string[]): Promise<
       errorMessages.push(`${filePath}: expected the file extension .yaml`);
       continue;
     }
-    const file = await collectErrors(readYamlFile(filePath, moduleSourceSchema), errorMessages);
+    const file = collectErrors(() => readYamlFile(filePath, moduleSourceSchema), errorMessages);
     if (file) modules.push({ ...file.data, formatLocation: file.formatLocation, filePath });
   }
   return sortBy(modules, "number");
 }
 
-export async function loadVolume(directory: string): Promise<LoadedVolume> {
+export function loadVolume(directory: string): LoadedVolume {
   const id = path.basename(directory);
   const idIssues = idSchema.safeParse(id).error?.issues ?? [];
   const errorMessages = idIssues.map(({ message }) => `${directory}: directory name: ${message}`);
 
   const filePath = path.join(directory, VOLUME_FILE_NAME);
-  const file = await collectErrors(readYamlFile(filePath, volumeSourceSchema), errorMessages);
-  const modules = await loadModules(path.join(directory, MODULES_DIRECTORY_NAME), errorMessages);
+  const file = collectErrors(() => readYamlFile(filePath, volumeSourceSchema), errorMessages);
+  const modules = loadModules(path.join(directory, MODULES_DIRECTORY_NAME), errorMessages);
   errorMessages.push(...findDuplicateNumbers(modules));
 
   const volume = file && {

@@ -22,6 +22,6 @@ export function getMediaPath(volume: VolumeSource, kind: MediaKind, id: string):
   return path.join(volume.directory, "media", directoryName, id + extension);
 }
 
-export function getBookPath(volume: VolumeSource): string {
-  return path.join(volume.directory, "book.pdf");
+export function getBookPath(volumeDirectory: string): string {
+  return path.join(volumeDirectory, "book.pdf");
 }

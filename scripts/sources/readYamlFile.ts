@@ -75,12 +75,9 @@ export function formatIssues({ formatLocation }: FieldLocator, issues: FieldIssu
 }
 
 /** Throws a `CommandError` with every syntax error of `filePath`, or else every `schema` violation. */
-export async function readYamlFile<Data>(
-  filePath: string,
-  schema: z.ZodType<Data>,
-): Promise<YamlFile<Data>> {
+export function readYamlFile<Data>(filePath: string, schema: z.ZodType<Data>): YamlFile<Data> {
   const lineCounter = new LineCounter();
-  const document = parseDocument(await readTextFile(filePath), {
+  const document = parseDocument(readTextFile(filePath), {
     lineCounter,
     prettyErrors: false,
   });

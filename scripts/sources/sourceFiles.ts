@@ -1,5 +1,5 @@
 import { isUtf8 } from "node:buffer";
-import { readdir, readFile } from "node:fs/promises";
+import { readdirSync, readFileSync } from "node:fs";
 
 import { CommandError } from "@/scripts/command/CommandError";
 
@@ -7,23 +7,25 @@ import { normalizeText } from "./fieldSchemas";
 
 const REPLACEMENT_CHARACTER = "\uFFFD";
 
-function createReadError(sourcePath: string, { code }: NodeJS.ErrnoException): CommandError {
-  const cause = code === "ENOENT" ? "does not exist" : `cannot be read (${code})`;
-  return new CommandError([`${sourcePath}: ${cause}`]);
+/** Reads are synchronous, because for small files the thread pool costs more than the read. */
+function readPath<Result>(sourcePath: string, read: () => Result): Result {
+  try {
+    return read();
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    const cause = code === "ENOENT" ? "does not exist" : `cannot be read (${code})`;
+    throw new CommandError([`${sourcePath}: ${cause}`]);
+  }
 }
 
 /** Returns the sorted entries of `directory`, without dotfiles such as `.DS_Store`. */
-export async function listVisibleNames(directory: string): Promise<string[]> {
-  const names = await readdir(directory).catch((error: NodeJS.ErrnoException) => {
-    throw createReadError(directory, error);
-  });
+export function listVisibleNames(directory: string): string[] {
+  const names = readPath(directory, () => readdirSync(directory));
   return names.filter((name) => !name.startsWith(".")).sort();
 }
 
-export async function readSourceFile(filePath: string): Promise<Buffer> {
-  return readFile(filePath).catch((error: NodeJS.ErrnoException) => {
-    throw createReadError(filePath, error);
-  });
+export function readSourceFile(filePath: string): Buffer {
+  return readPath(filePath, () => readFileSync(filePath));
 }
 
 /** Returns `bytes`, the UTF-8 content of `filePath`, with LF line ends and no byte order mark. */
@@ -34,13 +36,12 @@ export function decodeText(filePath: string, bytes: Buffer): string {
   throw new CommandError([`${filePath}:${lineIndex + 1}: invalid encoding; save it as UTF-8`]);
 }
 
-export async function readTextFile(filePath: string): Promise<string> {
+export function readTextFile(filePath: string): string {
   // A pasted no-break space looks like a space, but YAML accepts none after a key.
-  return decodeText(filePath, await readSourceFile(filePath)).replaceAll("\u00A0", " ");
+  return decodeText(filePath, readSourceFile(filePath)).replaceAll("\u00A0", " ");
 }
 
 /** Returns the normalized, non-empty lines of `filePath`. */
-export async function readTextLines(filePath: string): Promise<string[]> {
-  const text = await readTextFile(filePath);
-  return text.split("\n").map(normalizeText).filter(Boolean);
+export function readTextLines(filePath: string): string[] {
+  return readTextFile(filePath).split("\n").map(normalizeText).filter(Boolean);
 }

@@ -34,7 +34,7 @@ export async function checkSpelling(volume: VolumeSource, cast: Speaker[]): Prom
   // cspell-lib has no entry point for `require`, to which tsx compiles a static import.
   const { readSettings, validateText } = await import("cspell-lib");
   const wordsPath = path.join(volume.directory, ACCEPTED_WORDS_FILE_NAME);
-  const acceptedWords = existsSync(wordsPath) ? await readTextLines(wordsPath) : [];
+  const acceptedWords = existsSync(wordsPath) ? readTextLines(wordsPath) : [];
   const { dictionaryDefinitions } = await readSettings(require.resolve("@cspell/dict-de-de"));
   const settings = {
     ...GERMAN_SETTINGS,

@@ -14,7 +14,7 @@ runCommand(async () => {
       volume: { type: "string", multiple: true },
     },
   });
-  const { course, errorMessages } = await inspectCourse(values.source, values.volume);
+  const { course, errorMessages } = inspectCourse(values.source, values.volume);
   for (const volume of course.volumes) {
     errorMessages.push(...(await checkSpelling(volume, course.cast)));
   }

@@ -1,4 +1,4 @@
-import { existsSync, rmSync } from "node:fs";
+import { existsSync, rmSync, truncateSync } from "node:fs";
 import path from "node:path";
 
 import {
@@ -46,6 +46,21 @@ test("lists the errors of sources, books and media at once, without a stack trac
     "a1-1/modules/01.yaml:5: words[0].id: missing media file a1-1/media/words/tuer.m4a",
     "a1-2/book.pdf: is not a readable PDF (File not in PDF format or corrupted)",
     "Errors found: 10",
+  ]);
+});
+
+test("refuses media files whose copy was interrupted", () => {
+  truncateSync(path.join(source, "a1-1/media/videos/artikel.mp4"), 500);
+  truncateSync(path.join(source, "a1-1/media/words/tuer.m4a"), 770);
+  truncateSync(path.join(source, "a1-1/media/words/tuer.webp"), 40);
+
+  const { errorLines } = runBuild(source, output);
+
+  expect(errorLines).toEqual([
+    expect.stringMatching(/^a1-1\/media\/videos\/artikel.mp4: .* invalid or incomplete/),
+    "a1-1/media/words/tuer.m4a: is not a readable .m4a file (truncated after 0.0 of 2.1 s)",
+    "a1-1/media/words/tuer.webp: is not a readable .webp file (truncated after 40 of 44 bytes)",
+    "Errors found: 3",
   ]);
 });
 

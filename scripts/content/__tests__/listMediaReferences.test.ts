@@ -14,8 +14,8 @@ test.each([
   ["gruss.m4a", "a1-1/modules/01.yaml:25: audioExercises[1].id"],
   ["artikel.mp4", "a1-1/modules/01.yaml:31: videos[0].id"],
   ["q2.m4a", "a1-1/modules/01.yaml:36: selfChecks[0].questions[1].id"],
-])("locates the field that needs %s at %s", async (fileName, expected) => {
-  const { volumes } = await loadCourse(directory);
+])("locates the field that needs %s at %s", (fileName, expected) => {
+  const { volumes } = loadCourse(directory);
 
   const references = listMediaReferences(volumes[0]);
 

@@ -6,10 +6,10 @@ const directory = createTemporaryDirectory();
 
 beforeAll(() => writeRelease(directory, RELEASE));
 
-test("keeps the release for an unchanged contentHash", async () => {
-  expect(await computeRelease(directory, "abc")).toEqual(RELEASE);
+test("keeps the release for an unchanged contentHash", () => {
+  expect(computeRelease(directory, "abc")).toEqual(RELEASE);
 });
 
-test("increments the version for another contentHash", async () => {
-  expect(await computeRelease(directory, "def")).toMatchObject({ version: 8, contentHash: "def" });
+test("increments the version for another contentHash", () => {
+  expect(computeRelease(directory, "def")).toMatchObject({ version: 8, contentHash: "def" });
 });

@@ -16,14 +16,14 @@ function createVolumes(urls) {
   return [{ source: { id: "a1-1" }, content: {}, media: { files } }];
 }
 
-test("rewrites no file of an unchanged site", async () => {
+test("rewrites no file of an unchanged site", () => {
   const output = createTemporaryDirectory();
-  await writeSite(output, MANIFEST, createVolumes(["media/gruss.vtt"]));
+  writeSite(output, MANIFEST, createVolumes(["media/gruss.vtt"]));
   for (const relativePath of Object.keys(readModificationTimes(output))) {
     utimesSync(path.join(output, relativePath), 0, 0);
   }
 
-  await writeSite(output, MANIFEST, createVolumes(["media/gruss.vtt"]));
+  writeSite(output, MANIFEST, createVolumes(["media/gruss.vtt"]));
 
   expect(readModificationTimes(output)).toEqual({
     ".build-files": 0,
@@ -33,21 +33,21 @@ test("rewrites no file of an unchanged site", async () => {
   });
 });
 
-test("deletes its own obsolete file and keeps a file that it did not write", async () => {
+test("deletes its own obsolete file and keeps a file that it did not write", () => {
   const output = createTemporaryDirectory();
-  await writeSite(output, MANIFEST, createVolumes(["media/gruss.vtt"]));
+  writeSite(output, MANIFEST, createVolumes(["media/gruss.vtt"]));
   writeFixtureFile(output, "media/trailer.vtt", "WEBVTT");
 
-  await writeSite(output, MANIFEST, createVolumes([]));
+  writeSite(output, MANIFEST, createVolumes([]));
 
   expect(readdirSync(path.join(output, "media"))).toEqual(["trailer.vtt"]);
 });
 
-test("refuses a build record with a path outside the output directory", async () => {
+test("refuses a build record with a path outside the output directory", () => {
   const output = createTemporaryDirectory();
   writeFixtureFile(output, ".build-files", "../notes.json");
 
-  await expect(assertOutputWritable(output, [])).rejects.toThrow(
+  expect(() => assertOutputWritable(output, [])).toThrow(
     '.build-files: invalid path "../notes.json"',
   );
 });

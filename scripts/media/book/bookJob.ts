@@ -39,7 +39,7 @@ export function createBookJob(course: CourseSource, volume: VolumeSource): Rende
     body: createElement(Book, { course, volume }),
   });
   return {
-    outputPaths: [getBookPath(volume)],
+    outputPaths: [getBookPath(volume.directory)],
     inputs: html,
     render: async ({ temporaryPaths, getPage, reportWarning }) => {
       assertConsecutivePages(volume);

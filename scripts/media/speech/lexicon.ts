@@ -19,10 +19,10 @@ const SENTENCE_START = "(?<=^|[.!?:] )";
 /** Returns `text` with each of its lexicon entries replaced by `<phoneme>` tags. */
 export type ApplyLexicon = (text: string) => string;
 
-export async function loadLexicon(sourceDirectory: string): Promise<ApplyLexicon> {
+export function loadLexicon(sourceDirectory: string): ApplyLexicon {
   const filePath = path.join(sourceDirectory, "lexicon.yaml");
   if (!existsSync(filePath)) return compileLexicon({});
-  const { data } = await readYamlFile(filePath, z.record(textSchema, transcriptionSchema));
+  const { data } = readYamlFile(filePath, z.record(textSchema, transcriptionSchema));
   return compileLexicon(data);
 }
 

@@ -32,8 +32,8 @@ test.each([
   expect(error.issues.map((issue) => issue.message)).toEqual([expected]);
 });
 
-test("loads the course's lexicon", async () => {
-  const applyCourseLexicon = await loadLexicon(path.join(__dirname, "../../../../content"));
+test("loads the course's lexicon", () => {
+  const applyCourseLexicon = loadLexicon(path.join(__dirname, "../../../../content"));
 
   expect(applyCourseLexicon("Mila")).toBe('<phoneme ph="\\"mi:.la"/>');
 });
