@@ -7,6 +7,7 @@ import {
   volumeSchema,
 } from "@/src/data/contentSchemas";
 
+import { compileSchema } from "./compileSchema";
 import { readJson, removeKeys, writeJson } from "./jsonStorage";
 import { storageKeyPrefixes, storageKeys } from "./storageKeys";
 
@@ -31,7 +32,8 @@ export async function readStoredCatalog(): Promise<StoredCatalog | null> {
   const manifest = contentManifestSchema.safeParse(await readJson(storageKeys.manifest)).data;
   if (!manifest) return null;
   const values = await Promise.all(manifest.volumes.map(({ id }) => readJson(getVolumeKey(id))));
-  const volumes = values.flatMap((value) => storedVolumeSchema.safeParse(value).data ?? []);
+  const schema = compileSchema(storedVolumeSchema);
+  const volumes = values.flatMap((value) => schema.safeParse(value).data ?? []);
   return volumes.length > 0 ? { manifest, volumes } : null;
 }
 

@@ -1,5 +1,6 @@
 import type { z } from "zod";
 
+import { compileSchema } from "./compileSchema";
 import { readJson, type ReadResult, updateJson } from "./jsonStorage";
 
 export type RecordList<Item> = {
@@ -11,7 +12,7 @@ export type RecordList<Item> = {
 export function createRecordList<Item>(key: string, schema: z.ZodType<Item>): RecordList<Item> {
   function parseRecords(json: unknown = []): ReadResult<Item[]> {
     if (!Array.isArray(json)) return { value: [], isValid: false };
-    const records = json.flatMap((item) => schema.safeParse(item).data ?? []);
+    const records = json.flatMap((item) => compileSchema(schema).safeParse(item).data ?? []);
     return { value: records, isValid: records.length === json.length };
   }
 
