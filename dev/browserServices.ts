@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { AppServices } from "@/src/services/appServices";
+import { BYTES_PER_MEGABYTE } from "@/src/utils/text";
 
 import { createBrowserFileStore } from "./fakes/browserFileStore";
 import { createDeskCamera } from "./fakes/deskCamera";
@@ -9,8 +10,6 @@ import { createFakeDisk } from "./fakes/fakeFileStore";
 import { createFakeNetworkMonitor } from "./fakes/fakeNetworkMonitor";
 import { createWebcam } from "./fakes/webcam";
 import { CONTENT_SERVER_PORT } from "./ports";
-
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 const urlParametersSchema = z.object({
   server: z.url().optional(),

@@ -12,7 +12,11 @@ type ImageRecognizer = {
   terminateWorker: () => Promise<void>;
 };
 
-// The size and the parameters equal those of the Android recognizer in modules/text-recognizer.
+// The model, the size and the parameters are those of the Android recognizer.
+const MODEL_DIRECTORY = path.join(
+  __dirname,
+  "../../modules/text-recognizer/android/src/main/assets/tessdata",
+);
 const LONG_SIDE_PX = 1440;
 const TESSERACT_PARAMETERS = {
   tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
@@ -23,10 +27,10 @@ const TESSERACT_PARAMETERS = {
 };
 
 async function startWorker(): Promise<Worker> {
-  const packageDirectory = path.dirname(require.resolve("@tesseract.js-data/deu"));
   const worker = await createWorker("deu", OEM.LSTM_ONLY, {
     // The defaults download the model from a CDN and copy it to the working directory.
-    langPath: path.join(packageDirectory, "4.0.0_best_int"),
+    langPath: MODEL_DIRECTORY,
+    gzip: false,
     cacheMethod: "none",
   });
   await worker.setParameters(TESSERACT_PARAMETERS);

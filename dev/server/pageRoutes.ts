@@ -6,6 +6,7 @@ import memoize from "lodash/memoize";
 import { z } from "zod";
 
 import { extractPageTexts } from "@/scripts/content/extractPageTexts";
+import { getBookPath } from "@/scripts/sources/mediaPaths";
 import { idSchema } from "@/src/data/contentSchemas";
 import type { TextBox } from "@/src/domain/pageMatching";
 
@@ -30,7 +31,7 @@ export function createPageRoutes(sourceDirectory: string): FastifyPluginAsync {
     if (!result.success) return null;
 
     const { volumeId, number: pageNumber } = result.data;
-    const pdfPath = path.join(sourceDirectory, volumeId, "book.pdf");
+    const pdfPath = getBookPath(path.join(sourceDirectory, volumeId));
     if (!existsSync(pdfPath)) return null;
 
     const pageTexts = await getPageTexts(pdfPath);
