@@ -10,6 +10,8 @@ const ESM_ONLY_PACKAGES = [
   "uuid",
 ];
 
+const PRECOMPILED_RENDERER_PATTERN = "/react-native/Libraries/Renderer/implementations/";
+
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 
 function createAppProject(platform, testDirectory) {
@@ -22,9 +24,14 @@ function createAppProject(platform, testDirectory) {
     resolver: "react-native-worklets/jest/resolver",
     // The React Native build of axios uses a mocked XMLHttpRequest and never reaches the server.
     moduleNameMapper: { ...moduleNameMapper, "^axios$": require.resolve("axios") },
+    // The preset omits `engine`. With it, Babel applies the few transforms that a phone's bundle gets.
+    transform: {
+      "\\.[jt]sx?$": ["babel-jest", { caller: { name: "metro", bundler: "jest", platform, engine: "hermes" } }],
+    },
     transformIgnorePatterns: [
       packagePattern.replace("(?!(", `(?!(${ESM_ONLY_PACKAGES.join("|")}|`),
       ...otherPatterns,
+      PRECOMPILED_RENDERER_PATTERN,
     ],
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/dev/testing/setup.ts"],

@@ -1,4 +1,5 @@
 import { execFile } from "node:child_process";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 
@@ -16,12 +17,11 @@ export function publishContent(sourceDirectory: string, outputDirectory: string)
 
 export async function exportWebApp(outputDirectory: string) {
   const options = [
-    "--platform",
-    "web",
-    "--no-minify",
-    "--output-dir",
-    path.resolve(outputDirectory),
-  ];
+    ["--platform", "web", "--no-minify"],
+    // On two cores, Metro's default is one worker.
+    ["--max-workers", String(availableParallelism())],
+    ["--output-dir", path.resolve(outputDirectory)],
+  ].flat();
   // `expo export` accepts the project directory only as its last argument.
   await runNodeScript("expo/bin/cli", ["export", ...options, "dev"]);
 }
