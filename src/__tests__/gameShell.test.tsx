@@ -154,16 +154,26 @@ describe("with a missing file", () => {
     return app;
   }
 
-  test("a round without audio cannot be answered, and skipping it is no miss", async () => {
+  async function startGameWithoutAudio() {
     storeJson("favourites", ["cat", "dog"].map(buildFavourite));
     const app = await launchWithMissingFile(/\.m4a$/);
     await openTab("Progress");
     await pressControl("Practise: My favourites");
     await pressItem("Listen carefully");
     await screen.findByRole("alert", { name: "The sound didn’t load" });
-    expect(screen.getAllByRole("button", { name: /^Picture/, disabled: true })).toHaveLength(4);
+    return app;
+  }
 
+  test("a round without audio cannot be answered", async () => {
+    await startGameWithoutAudio();
+
+    expect(screen.getAllByRole("button", { name: /^Picture/, disabled: true })).toHaveLength(4);
+  });
+
+  test("a skipped round is no miss", async () => {
+    const app = await startGameWithoutAudio();
     app.server.setFault(null);
+
     await pressControl("Skip");
     const { uri } = await findPlayingPlayer(/\.m4a$/);
     await answerRound(uri.includes("/cat.") ? "Picture: cat" : "Picture: dog");

@@ -1,4 +1,5 @@
 import { renderHook, screen, waitFor } from "@testing-library/react-native";
+import once from "lodash/once";
 import uniq from "lodash/uniq";
 
 import { device, readStoredJson } from "@/dev/testing/fakeDevice";
@@ -77,33 +78,50 @@ function listEventNames(server) {
   return server.events.map(({ event }) => event);
 }
 
-test("every request goes to the content server, and an event has only installId and event", async () => {
-  const app = await installApp(createShortCourse());
-
-  const { httpRequests, imageUrls, usedGlobalNames } = await recordRequests(async () => {
-    await app.launch();
-    await triggerEveryEvent(app);
-    await waitFor(() => expect(listEventNames(app.server)).toContain("volume_downloaded"));
-    await visitRemainingScreens();
+describe("during a visit of every screen", () => {
+  // The tests share one visit, because it takes several seconds.
+  const recordVisit = once(async () => {
+    const app = await installApp(createShortCourse());
+    const recording = await recordRequests(async () => {
+      await app.launch();
+      await triggerEveryEvent(app);
+      await waitFor(() => expect(listEventNames(app.server)).toContain("volume_downloaded"));
+      await visitRemainingScreens();
+    });
+    const { installId } = readStoredJson("settings");
+    return { ...recording, serverUrl: app.server.url, installId };
   });
 
-  const listOrigins = (urls) => uniq(urls.map((url) => new URL(url).origin));
-  expect(listOrigins(httpRequests.map(({ url }) => url))).toEqual([app.server.url]);
-  expect(listOrigins(imageUrls)).toEqual([app.server.url]);
-  expect(usedGlobalNames).toEqual([]);
-  const { installId } = readStoredJson("settings");
-  expect(httpRequests.filter(({ body }) => body).map(({ body }) => JSON.parse(body))).toEqual([
-    { installId, event: "app_opened" },
-    { installId, event: "page_scanned" },
-    { installId, event: "video_played" },
-    { installId, event: "page_entered" },
-    { installId, event: "audio_played" },
-    { installId, event: "game_finished" },
-    { installId, event: "quiz_finished" },
-    { installId, event: "volume_downloaded" },
-  ]);
-  const urlsAndHeaders = JSON.stringify(httpRequests.map(({ url, headers }) => [url, headers]));
-  expect(urlsAndHeaders).not.toContain(installId);
+  test("every request goes to the content server", async () => {
+    const { httpRequests, imageUrls, usedGlobalNames, serverUrl } = await recordVisit();
+
+    const listOrigins = (urls) => uniq(urls.map((url) => new URL(url).origin));
+    expect(listOrigins(httpRequests.map(({ url }) => url))).toEqual([serverUrl]);
+    expect(listOrigins(imageUrls)).toEqual([serverUrl]);
+    expect(usedGlobalNames).toEqual([]);
+  });
+
+  test("an event has only installId and event", async () => {
+    const { httpRequests, installId } = await recordVisit();
+
+    expect(httpRequests.filter(({ body }) => body).map(({ body }) => JSON.parse(body))).toEqual([
+      { installId, event: "app_opened" },
+      { installId, event: "page_scanned" },
+      { installId, event: "video_played" },
+      { installId, event: "page_entered" },
+      { installId, event: "audio_played" },
+      { installId, event: "game_finished" },
+      { installId, event: "quiz_finished" },
+      { installId, event: "volume_downloaded" },
+    ]);
+  });
+
+  test("no URL or header contains installId", async () => {
+    const { httpRequests, installId } = await recordVisit();
+
+    const urlsAndHeaders = JSON.stringify(httpRequests.map(({ url, headers }) => [url, headers]));
+    expect(urlsAndHeaders).not.toContain(installId);
+  });
 });
 
 test("no event is sent once statistics are off, also after a relaunch", async () => {

@@ -117,16 +117,23 @@ describe("in Hard mode", () => {
     expect(screen.queryByLabelText(/Wie heißt du/, { includeHiddenElements: true })).toBeNull();
   });
 
-  test("each answer reveals its prompt, and the result is stored as hard", async () => {
+  test("an answer reveals its prompt", async () => {
     await launchApp();
     await startQuiz("Hard");
 
     await pressControl("Am Montag.");
+
     expect(screen.getByRole("heading", { name: "Wie heißt du?" })).toHaveProp(
       "accessibilityLanguage",
       "de-DE",
     );
-    await pressControls(["Continue", ...CORRECT_TOKENS, "Check", "Continue"]);
+  });
+
+  test("the result is stored as hard", async () => {
+    await launchApp();
+    await startQuiz("Hard");
+
+    await pressControls(["Am Montag.", "Continue", ...CORRECT_TOKENS, "Check", "Continue"]);
 
     await screen.findByText("1 of 2 correct");
     expect(readStoredJson("quizResults")).toMatchObject([

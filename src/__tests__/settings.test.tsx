@@ -30,15 +30,22 @@ async function launchWithStalledDownload() {
 }
 
 describe("a volume's download", () => {
-  test("shows its size before and after, and Delete removes its files", async () => {
-    const { disk } = await launchToSettings();
+  test("shows its size before and after", async () => {
+    await launchToSettings();
     await screen.findByText("88 kB");
+
     await downloadVolume("A1.1");
+
     expect(screen.getByText("Downloaded · 88 kB")).toBeOnTheScreen();
+  });
 
-    await pressControls(["Delete download of A1.1", "Delete"]);
+  test("loses its files on Delete", async () => {
+    const { disk } = await launchToSettings();
+    await downloadVolume("A1.2");
 
-    await findControl("Download A1.1");
+    await pressControls(["Delete download of A1.2", "Delete"]);
+
+    await findControl("Download A1.2");
     expect(disk.files.size).toBe(0);
   });
 
