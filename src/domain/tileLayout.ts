@@ -1,3 +1,4 @@
+import clamp from "lodash/clamp";
 import minBy from "lodash/minBy";
 
 export type Point = { x: number; y: number };
@@ -5,6 +6,12 @@ export type Rectangle = Point & { width: number; height: number };
 
 export function getCenter({ x, y, width, height }: Rectangle): Point {
   return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Returns the shortest row length that needs no more rows for `tileCount` than `maxRowLength`. */
+export function getEvenRowLength(tileCount: number, maxRowLength: number): number {
+  const rowCount = Math.ceil(tileCount / clamp(maxRowLength, 1, tileCount));
+  return Math.ceil(tileCount / rowCount);
 }
 
 /** Returns how many of `tileBounds`, which wrap over rows in reading order, precede `dropPoint`. */

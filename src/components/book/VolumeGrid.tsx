@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, Caption, GERMAN_LANGUAGE_TAG } from "@/src/components/ui/AppText";
+import { Caption, GERMAN_LANGUAGE_TAG } from "@/src/components/ui/AppText";
 import { FittedText } from "@/src/components/ui/FittedText";
 import { FlatPressable } from "@/src/components/ui/FlatPressable";
 import { Grid } from "@/src/components/ui/Grid";
@@ -46,9 +46,9 @@ function VolumeTile({ volume, onSelect }: Props & { volume: CatalogVolume }): Re
         isRound
       />
       <View style={styles.texts}>
-        <AppText variant="label" color={dark} isCentered isGerman>
+        <FittedText variant="label" color={dark} isCentered isGerman>
           {volume.title}
-        </AppText>
+        </FittedText>
         <FittedText variant={isCompact ? "heading" : "title"} isCentered>
           {volume.code}
         </FittedText>

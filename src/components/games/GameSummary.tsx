@@ -7,6 +7,7 @@ import { Summary } from "@/src/components/round/Summary";
 import { SectionLabel } from "@/src/components/ui/AppText";
 import { Button, SecondaryButton } from "@/src/components/ui/Button";
 import { Grid } from "@/src/components/ui/Grid";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { WordRow } from "@/src/components/words/WordRow";
 import { createGameResult, type FinishedGame, listMissedWords } from "@/src/domain/gameResult";
 import { usePalette } from "@/src/hooks/usePalette";
@@ -44,8 +45,16 @@ export function GameSummary({ onRetryMistakes, onNextGame, ...finishedGame }: Pr
             <Button icon="retry" label={t("games.retryMistakes")} onPress={onRetryMistakes} />
           )}
           <Grid columnCount={2}>
-            <SecondaryButton label={t("common.back")} onPress={() => navigation.goBack()} />
-            <NextGameButton label={t("games.nextGame")} onPress={onNextGame} />
+            <SecondaryButton
+              label={t("common.back")}
+              style={screenStyles.grow}
+              onPress={() => navigation.goBack()}
+            />
+            <NextGameButton
+              label={t("games.nextGame")}
+              style={screenStyles.grow}
+              onPress={onNextGame}
+            />
           </Grid>
         </>
       }

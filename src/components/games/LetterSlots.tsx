@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { getCursorIndex, hasLetter, type LettersState } from "@/src/domain/letters";
+import { getEvenRowLength } from "@/src/domain/tileLayout";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useLayout } from "@/src/hooks/useLayout";
 import { usePalette } from "@/src/hooks/usePalette";
@@ -26,7 +27,7 @@ export function LetterSlots({ state, color }: Props): ReactNode {
   const { characters } = state;
   const cursorIndex = getCursorIndex(state);
   const maxSlotsPerRow = hasLargeText ? FULL_SIZE_SLOT_COUNT : MAX_SLOTS_PER_ROW;
-  const slotsPerRow = Math.ceil(characters.length / Math.ceil(characters.length / maxSlotsPerRow));
+  const slotsPerRow = getEvenRowLength(characters.length, maxSlotsPerRow);
   const label = t("games.spelledSoFar", {
     letters: characters.slice(0, cursorIndex).join(" "),
     count: characters.filter(hasLetter).length,

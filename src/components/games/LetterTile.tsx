@@ -10,14 +10,13 @@ import {
   NEUTRAL_COLORS,
   RaisedPressable,
 } from "@/src/components/ui/RaisedPressable";
-import { useLayout } from "@/src/hooks/useLayout";
 import { colors, successPalette } from "@/src/theme/colors";
-import { MIN_TOUCH_SIZE, radii } from "@/src/theme/metrics";
+import { radii } from "@/src/theme/metrics";
 import { joinLabels } from "@/src/utils/text";
 
 type Props = {
   letter: string;
-  size: number;
+  sideLength: number;
   isUsed: boolean;
   isHighlighted: boolean;
   isDisabled: boolean;
@@ -27,7 +26,7 @@ type Props = {
 
 export function LetterTile({
   letter,
-  size,
+  sideLength,
   isUsed,
   isHighlighted,
   isDisabled,
@@ -35,7 +34,6 @@ export function LetterTile({
   onPress,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const sideLength = Math.max(MIN_TOUCH_SIZE, size * useLayout().scale);
   const sizeStyle = { minWidth: sideLength, minHeight: sideLength };
 
   if (isUsed) return <View style={[styles.usedTile, sizeStyle]} />;

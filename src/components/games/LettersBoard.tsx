@@ -10,22 +10,17 @@ import { SpeakerButton } from "@/src/components/ui/SpeakerButton";
 import {
   countRemainingAttempts,
   createLettersState,
-  getCursorIndex,
   isWordSpelled,
   selectTile,
 } from "@/src/domain/letters";
 import type { LettersRound } from "@/src/domain/rounds";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import { useLayout } from "@/src/hooks/useLayout";
 import { articlePalettes } from "@/src/theme/colors";
-import { MIN_TOUCH_SIZE, spacing } from "@/src/theme/metrics";
+import { spacing } from "@/src/theme/metrics";
 
 import { LetterSlots } from "./LetterSlots";
-import { LetterTile } from "./LetterTile";
+import { LetterTiles } from "./LetterTiles";
 import { PictureCard } from "./PictureCard";
-
-const LARGE_TILE_SIZE = 58;
-const MAX_LARGE_TILE_COUNT = 10;
 
 type Props = AnswerProps & { round: LettersRound };
 
@@ -35,8 +30,6 @@ export function LettersBoard({ round: { word, puzzle }, canAnswer, onAnswer }: P
   const remainingAttemptCount = countRemainingAttempts(state);
   const isMissed = remainingAttemptCount === 0;
   const isSpelled = isWordSpelled(state);
-  const nextLetter = state.characters[getCursorIndex(state)];
-  const hasLargeTiles = !useLayout().isCompact && state.tiles.length <= MAX_LARGE_TILE_COUNT;
   const color = articlePalettes[word.article].main;
   const hint = isMissed
     ? t("games.followHint")
@@ -72,20 +65,7 @@ export function LettersBoard({ round: { word, puzzle }, canAnswer, onAnswer }: P
         <LetterSlots state={state} color={color} />
         <Caption isCentered>{isSpelled ? " " : hint}</Caption>
       </View>
-      <View style={styles.tiles}>
-        {state.tiles.map((letter, tileIndex) => (
-          <LetterTile
-            key={tileIndex}
-            letter={letter}
-            size={hasLargeTiles ? LARGE_TILE_SIZE : MIN_TOUCH_SIZE}
-            isUsed={state.usedTileIndexes.includes(tileIndex)}
-            isHighlighted={isMissed && letter === nextLetter}
-            isDisabled={!canAnswer}
-            wrongTapCount={state.wrongTileIndexes.filter((index) => index === tileIndex).length}
-            onPress={() => handleTilePress(tileIndex)}
-          />
-        ))}
-      </View>
+      <LetterTiles state={state} isDisabled={!canAnswer} onPress={handleTilePress} />
     </PromptAndAnswers>
   );
 }
@@ -93,5 +73,4 @@ export function LettersBoard({ round: { word, puzzle }, canAnswer, onAnswer }: P
 const styles = StyleSheet.create({
   speaker: { position: "absolute", right: spacing.gap, bottom: spacing.gap },
   word: { gap: spacing.tiny },
-  tiles: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: spacing.small },
 });

@@ -1,9 +1,9 @@
 import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Grid } from "@/src/components/ui/Grid";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { hasMismatch, type MemoryCard, type MemoryState } from "@/src/domain/memory";
 import { formatWord } from "@/src/domain/words";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
@@ -51,7 +51,7 @@ export function MemoryBoard({ state, onFlip }: Props): ReactNode {
     <Grid
       columnCount={isWide ? Math.min(4, cards.length) : portraitColumnCount}
       gap={10}
-      style={styles.board}
+      style={screenStyles.grow}
     >
       {cards.map((card, cardIndex) => {
         const isMatched = matchedWords.includes(card.word);
@@ -71,5 +71,3 @@ export function MemoryBoard({ state, onFlip }: Props): ReactNode {
     </Grid>
   );
 }
-
-const styles = StyleSheet.create({ board: { flexGrow: 1 } });

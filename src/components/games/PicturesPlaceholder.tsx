@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
+import { Card } from "@/src/components/ui/Card";
 import { Mascot } from "@/src/components/ui/Mascot";
 import { usePalette } from "@/src/hooks/usePalette";
 
@@ -10,13 +11,13 @@ export function PicturesPlaceholder({ hasFailed }: { hasFailed: boolean }): Reac
   const { t } = useTranslation();
   const palette = usePalette();
   return (
-    <View style={styles.placeholder}>
+    <Card style={styles.placeholder}>
       {hasFailed ? (
         <Mascot name="puzzledMascot" badge="picture" />
       ) : (
         <ActivityIndicator aria-label={t("player.loading")} size="large" color={palette.dark} />
       )}
-    </View>
+    </Card>
   );
 }
 

@@ -68,7 +68,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderColor: colors.progressTrack, backgroundColor: colors.surface },
   tabs: { flexDirection: "row", width: "100%", maxWidth: maxWidths.content, alignSelf: "center" },
-  tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: spacing.small },
+  tab: {
+    flex: 1,
+    alignItems: "center",
+    gap: 2,
+    paddingTop: spacing.small,
+    paddingHorizontal: spacing.tiny,
+  },
   indicator: {
     paddingHorizontal: spacing.screen,
     paddingVertical: 6,

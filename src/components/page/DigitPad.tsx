@@ -51,6 +51,7 @@ export function DigitPad({ canSubmit, onDigit, onDelete, onSubmit }: Props): Rea
         <Button
           key="open"
           label={t("page.open")}
+          maxFontScale={1.3}
           disabled={!canSubmit}
           style={styles.key}
           onPress={onSubmit}

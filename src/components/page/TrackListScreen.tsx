@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { MissingContentScreen } from "@/src/components/navigation/MissingContentScreen";
 import type { RootScreenProps } from "@/src/components/navigation/routes";
@@ -14,6 +15,7 @@ import { ScrollContent } from "@/src/components/ui/ScrollContent";
 import { locatePage } from "@/src/data/catalog";
 import { useCatalog } from "@/src/hooks/useCatalog";
 import { volumePalettes } from "@/src/theme/colors";
+import { spacing } from "@/src/theme/metrics";
 import { formatSeconds, joinDetails } from "@/src/utils/text";
 
 import { listPageTracks } from "./pageTracks";
@@ -32,10 +34,12 @@ export function TrackListScreen({ route, navigation }: RootScreenProps<"TrackLis
     <Screen palette={palette}>
       <ScreenHeader title={t(`page.${trackType}`, { count: tracks.length })} />
       <ScrollContent>
-        <Mascot name="listeningMascot" size={170} />
-        <Caption variant="body" isCentered>
-          {t("page.chooseTrack", { number: location.page.number })}
-        </Caption>
+        <View style={styles.introduction}>
+          <Mascot name="listeningMascot" size={210} />
+          <Caption variant="body" isCentered>
+            {t("page.chooseTrack", { number: location.page.number })}
+          </Caption>
+        </View>
         {tracks.map(({ id, title, trackNumber, durationSec }) => (
           <Card key={id}>
             <PressableRow
@@ -61,3 +65,7 @@ export function TrackListScreen({ route, navigation }: RootScreenProps<"TrackLis
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { flexGrow: 1, justifyContent: "center", gap: spacing.gap },
+});

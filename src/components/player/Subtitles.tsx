@@ -23,10 +23,11 @@ export function Subtitles({ subtitleUrl, playback }: Props): ReactNode {
     findSubtitle(cues, positionSec),
   );
 
-  if (isError)
+  if (isError) {
     return (
       <PlayerOption icon="retry" label={t("player.retrySubtitles")} onPress={() => refetch()} />
     );
+  }
   if (!subtitle) return null;
   return (
     <AppText

@@ -21,6 +21,7 @@ import { Subtitles } from "./Subtitles";
 import { useFullScreen } from "./useFullScreen";
 import { useInitialMediaUri } from "./useInitialMediaUri";
 import { usePlayback } from "./usePlayback";
+import { VideoPlaceholder } from "./VideoPlaceholder";
 
 const VIDEO_ASPECT_RATIO = 16 / 9;
 
@@ -75,6 +76,7 @@ export function VideoPlayer({ page, track, onFailure }: PlayerProps): ReactNode 
           playsInline
           style={styles.video}
         />
+        <VideoPlaceholder playback={playback} />
         {isFullScreen && (
           <FullScreenOverlay
             playback={playback}

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import type { RootScreenProps } from "@/src/components/navigation/routes";
 import { Button } from "@/src/components/ui/Button";
@@ -9,6 +8,7 @@ import { Notice } from "@/src/components/ui/Notice";
 import { Screen } from "@/src/components/ui/Screen";
 import { ScreenFooter } from "@/src/components/ui/ScreenFooter";
 import { ScreenHeader } from "@/src/components/ui/ScreenHeader";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { ScrollContent } from "@/src/components/ui/ScrollContent";
 import { findBestGameScore, getScopeResults } from "@/src/domain/progress";
 import { canPlayGame } from "@/src/domain/rounds";
@@ -54,7 +54,7 @@ export function GameGridScreen({ route, navigation }: RootScreenProps<"GameGrid"
       <ScrollContent>
         <ScopeHeading scope={scope} detail={t("common.wordsCount", { count: scopeWords.length })} />
         {isMediaUnreachable && <Notice icon="wifi" message={t("practice.offline")} />}
-        <Grid columnCount={isTablet || isCompact ? 3 : 2} style={styles.grid}>
+        <Grid columnCount={isTablet || isCompact ? 3 : 2} style={screenStyles.grow}>
           {GAMES.map((game) => (
             <GameTile
               key={game}
@@ -78,5 +78,3 @@ export function GameGridScreen({ route, navigation }: RootScreenProps<"GameGrid"
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ grid: { flexGrow: 1 } });

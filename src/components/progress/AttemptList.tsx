@@ -12,6 +12,7 @@ import { ListRow } from "@/src/components/ui/ListRow";
 import { screenStyles } from "@/src/components/ui/screenStyles";
 import { Thumbnail } from "@/src/components/ui/Thumbnail";
 import { getResultScope } from "@/src/domain/progress";
+import { useLayout } from "@/src/hooks/useLayout";
 import { useDeleteResult } from "@/src/hooks/useProgress";
 import { isGameResult, type Result } from "@/src/storage/recordSchemas";
 import { colors } from "@/src/theme/colors";
@@ -35,6 +36,7 @@ type RowProps = { result: Result; rowIndex: number; hasScopeTitle: boolean };
 
 function AttemptRow({ result, rowIndex, hasScopeTitle }: RowProps): ReactNode {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const deleteResult = useDeleteResult();
   const { title: scopeTitle } = useScopeDescription(getResultScope(result));
   const title = isGameResult(result)
@@ -52,7 +54,9 @@ function AttemptRow({ result, rowIndex, hasScopeTitle }: RowProps): ReactNode {
           date,
           isPartial && t("progress.partial"),
         ])}
-        leading={<Thumbnail source={{ artwork: getResultArtwork(result) }} size={44} />}
+        leading={
+          !hasLargeText && <Thumbnail source={{ artwork: getResultArtwork(result) }} size={44} />
+        }
         trailing={
           <>
             <AppText variant="rowTitle">{formatScore(result)}</AppText>

@@ -16,14 +16,21 @@ const MAX_LARGE_PROMPT_LENGTH = 50;
 
 type Props = { question: QuizQuestion };
 
-export function TextPrompt({ question: { promptText, promptAudioUrl } }: Props): ReactNode {
-  const { isCompact } = useLayout();
+export function TextPrompt({ question: { type, promptText, promptAudioUrl } }: Props): ReactNode {
+  const { isCompact, isTablet } = useLayout();
   const isLarge = !isCompact && promptText.length <= MAX_LARGE_PROMPT_LENGTH;
+  // On a phone, the tiles of a sentence need the height.
+  const isStacked = isTablet || (!isCompact && type === "choice");
   return (
-    <Card style={[styles.card, !isCompact && styles.tallCard]}>
+    <Card style={[styles.card, !isStacked && styles.row]}>
       <SpeakerButton url={promptAudioUrl} />
-      <View style={screenStyles.fill}>
-        <FittedText role="heading" variant={isLarge ? "heading" : "rowTitle"} isGerman>
+      <View style={isStacked ? styles.stackedText : screenStyles.fill}>
+        <FittedText
+          role="heading"
+          variant={isLarge ? "heading" : "rowTitle"}
+          isCentered={isStacked}
+          isGerman
+        >
           {promptText}
         </FittedText>
       </View>
@@ -49,11 +56,13 @@ export function AudioPrompt({ question }: Props): ReactNode {
 const styles = StyleSheet.create({
   prompt: { alignItems: "center", gap: spacing.small },
   card: {
-    flexDirection: "row",
+    flexGrow: 1,
     alignItems: "center",
+    justifyContent: "center",
     gap: spacing.card,
     padding: spacing.card,
   },
-  tallCard: { paddingVertical: spacing.section },
+  row: { flexDirection: "row" },
+  stackedText: { alignSelf: "stretch" },
   circle: { borderRadius: radii.round },
 });

@@ -43,7 +43,7 @@ export function QuizRound({
   const canAnswer = !outcome && !hasPromptFailed && !isPromptLoading;
 
   function renderFooter(): ReactNode {
-    if (outcome)
+    if (outcome) {
       return (
         <FeedbackPanel
           isCorrect={outcome === "correct"}
@@ -51,6 +51,7 @@ export function QuizRound({
           onContinue={onContinue}
         />
       );
+    }
     if (hasPromptFailed) {
       return (
         <MediaErrorPanel

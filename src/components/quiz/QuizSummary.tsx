@@ -8,6 +8,7 @@ import { AppText, Caption, SectionLabel } from "@/src/components/ui/AppText";
 import { Button, SecondaryButton } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { Grid } from "@/src/components/ui/Grid";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { createQuizResult, type FinishedQuiz, listMissedQuestions } from "@/src/domain/quiz";
 import { spacing } from "@/src/theme/metrics";
 import { createId } from "@/src/utils/createId";
@@ -25,8 +26,12 @@ export function QuizSummary({ onPlayAgain, ...finishedQuiz }: Props): ReactNode 
       result={result}
       actions={
         <Grid columnCount={2}>
-          <SecondaryButton label={t("common.back")} onPress={() => navigation.goBack()} />
-          <Button label={t("quiz.playAgain")} onPress={onPlayAgain} />
+          <SecondaryButton
+            label={t("common.back")}
+            style={screenStyles.grow}
+            onPress={() => navigation.goBack()}
+          />
+          <Button label={t("quiz.playAgain")} style={screenStyles.grow} onPress={onPlayAgain} />
         </Grid>
       }
     >

@@ -9,6 +9,7 @@ import { IconButton } from "@/src/components/ui/IconButton";
 import { getFilledColors, NEUTRAL_COLORS } from "@/src/components/ui/RaisedPressable";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useAutoplayClip } from "@/src/hooks/useClip";
+import { useLayout } from "@/src/hooks/useLayout";
 import { colors, successPalette } from "@/src/theme/colors";
 import { spacing } from "@/src/theme/metrics";
 
@@ -42,6 +43,7 @@ export function FeedbackPanel({
   onContinue,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const { hasLargeText } = useLayout();
   const outcome = isCorrect ? "correct" : "wrong";
   const appearance = APPEARANCES[outcome];
   const { playClip } = useAutoplayClip(answerAudioUrl);
@@ -59,7 +61,9 @@ export function FeedbackPanel({
         />
       }
     >
-      <OutcomeBadge outcome={outcome} size={44} style={!isCorrect && styles.wrongBadge} />
+      {!hasLargeText && (
+        <OutcomeBadge outcome={outcome} size={44} style={!isCorrect && styles.wrongBadge} />
+      )}
       <View style={styles.texts}>
         <AppText role="alert" variant="rowTitle" color={appearance.text} isGerman={isCorrect}>
           {t(`games.${outcome}`)}

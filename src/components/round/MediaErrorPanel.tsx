@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { AppText } from "@/src/components/ui/AppText";
 import { Button, SecondaryButton } from "@/src/components/ui/Button";
@@ -34,10 +33,10 @@ export function MediaErrorPanel({
         <Grid columnCount={2}>
           <SecondaryButton
             label={secondaryActionLabel}
-            style={styles.button}
+            style={screenStyles.grow}
             onPress={onSecondaryAction}
           />
-          <Button label={t("common.retry")} style={styles.button} onPress={onRetry} />
+          <Button label={t("common.retry")} style={screenStyles.grow} onPress={onRetry} />
         </Grid>
       }
     >
@@ -48,5 +47,3 @@ export function MediaErrorPanel({
     </BottomPanel>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

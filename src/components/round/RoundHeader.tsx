@@ -25,8 +25,9 @@ export function RoundHeader({ progress: { roundIndex, outcomes }, roundCount }: 
   const roundNumber = Math.min(roundIndex + 1, roundCount);
 
   function renderDot(index: number): ReactNode {
-    if (index < outcomes.length)
+    if (index < outcomes.length) {
       return <OutcomeBadge key={index} outcome={outcomes[index]} size={dotSize} />;
+    }
     const isCurrent = index === roundIndex;
     const width = dotSize * scale * (isCurrent ? 1 : 0.62);
     const backgroundColor = isCurrent ? palette.main : colors.border;

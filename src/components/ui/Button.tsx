@@ -5,6 +5,7 @@ import { useLayout } from "@/src/hooks/useLayout";
 import { usePalette } from "@/src/hooks/usePalette";
 import { colors } from "@/src/theme/colors";
 import { MIN_TOUCH_SIZE, spacing } from "@/src/theme/metrics";
+import { MAX_FONT_SCALE } from "@/src/theme/typography";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -23,12 +24,18 @@ const DISABLED_COLORS: RaisedColors = {
   content: colors.textSecondary,
 };
 
-type Props = RaisedPressableProps & { icon?: IconName; trailingIcon?: IconName };
+type Props = RaisedPressableProps & {
+  icon?: IconName;
+  trailingIcon?: IconName;
+  /** Limits the system text size in a button that is too narrow for its label to wrap. */
+  maxFontScale?: number;
+};
 
 /** The main action of a screen, in the screen's palette. */
 export function Button({
   icon,
   trailingIcon,
+  maxFontScale = MAX_FONT_SCALE,
   raisedColors,
   style,
   ...pressableProps
@@ -44,7 +51,13 @@ export function Button({
       {...pressableProps}
     >
       {icon && !hasLargeText && <Icon name={icon} color={buttonColors.content} />}
-      <AppText variant="bodyBold" color={buttonColors.content} isCentered style={styles.label}>
+      <AppText
+        variant="bodyBold"
+        color={buttonColors.content}
+        maxFontSizeMultiplier={maxFontScale}
+        isCentered
+        style={styles.label}
+      >
         {pressableProps.label}
       </AppText>
       {trailingIcon && !hasLargeText && <Icon name={trailingIcon} color={buttonColors.content} />}

@@ -14,7 +14,8 @@ export function FittedText({ variant, children, ...textProps }: Props): ReactNod
   const [availableWidth, setAvailableWidth] = useState(0);
   const scale = useLayout().scale * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const fontSize = textVariants[variant].fontSize * scale;
-  const requiredWidth = Math.max(...children.split(" ").map(estimateWordWidthEm)) * fontSize;
+  const displayedText = variant === "label" ? children.toUpperCase() : children;
+  const requiredWidth = Math.max(...displayedText.split(" ").map(estimateWordWidthEm)) * fontSize;
   const sizeFactor = availableWidth > 0 ? Math.min(1, availableWidth / requiredWidth) : 1;
 
   return (

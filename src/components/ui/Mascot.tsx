@@ -15,7 +15,8 @@ type Props = { name: MascotName; size?: number; badge?: IconName; backgroundColo
 
 export function Mascot({ name, size = 200, badge, backgroundColor }: Props): ReactNode {
   const palette = usePalette();
-  const diameter = useLayout().isCompact ? size * COMPACT_SIZE_FACTOR : size;
+  const { isCompact, hasLargeText } = useLayout();
+  const diameter = isCompact || hasLargeText ? size * COMPACT_SIZE_FACTOR : size;
   const circle = { padding: diameter * 0.08, backgroundColor: backgroundColor ?? palette.light };
   return (
     <View style={[styles.circle, circle]}>

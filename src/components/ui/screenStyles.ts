@@ -11,6 +11,7 @@ const column = {
 
 export const screenStyles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   column,
   content: {
     ...column,

@@ -58,8 +58,12 @@ export function WordRow({ word, pictureSize = 76, onOpenCard }: Props): ReactNod
               color={isActive ? palette.dark : colors.iconSecondary}
             />
             <View style={screenStyles.fill}>
-              <FittedText variant="caption" color={colors.textSecondary} isGerman>
-                {plural ?? " "}
+              <FittedText
+                variant="caption"
+                color={colors.textSecondary}
+                isGerman={Boolean(word.plural)}
+              >
+                {plural ?? t("common.listen")}
               </FittedText>
             </View>
           </View>

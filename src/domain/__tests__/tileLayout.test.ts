@@ -1,4 +1,14 @@
-import { findDropIndex } from "@/src/domain/tileLayout";
+import { findDropIndex, getEvenRowLength } from "@/src/domain/tileLayout";
+
+test.each([
+  [5, 5, 5],
+  [6, 5, 3],
+  [13, 6, 5],
+  [4, Infinity, 4],
+  [4, 0, 1],
+])("wraps %i tiles with at most %d in a row after %i", (tileCount, maxRowLength, expected) => {
+  expect(getEvenRowLength(tileCount, maxRowLength)).toBe(expected);
+});
 
 describe("findDropIndex", () => {
   const TWO_ROWS_OF_TWO_TILES = [100, 160].flatMap((y) =>

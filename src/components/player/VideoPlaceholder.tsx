@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Artwork } from "@/src/components/ui/Artwork";
+import { useObservable } from "@/src/hooks/useObservable";
+import type { Playback } from "@/src/services/playback/playback";
+import { videoPalette } from "@/src/theme/colors";
+
+/** Covers the video's area until its first frame has loaded. */
+export function VideoPlaceholder({ playback }: { playback: Playback }): ReactNode {
+  const isVisible = useObservable(
+    playback.state,
+    ({ status, positionSec }) => status === "loading" && positionSec === 0,
+  );
+
+  if (!isVisible) return null;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
+      <Artwork name="readingMascot" size={120} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    backgroundColor: videoPalette.dark,
+  },
+});
