@@ -27,6 +27,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ["error", "multi-line"],
       "no-nested-ternary": "error",
       // These parse every imported package to repeat checks that tsc makes.
       "import/namespace": "off",

@@ -33,8 +33,9 @@ function listVolumeStates(code: VolumeCode): ScreenState[] {
       enterState: async (app) => {
         const { page, audioExercise } = findListeningPage(app, code);
         await app.pressButtons(/^Listening exercise/);
-        if (page.audioIds.length > 1)
+        if (page.audioIds.length > 1) {
           await app.pressButtons(createLabelPattern(audioExercise.title));
+        }
         await app.pressButtons("Pause", "Forward 5 seconds");
       },
       expectedText: "Play",

@@ -2,8 +2,9 @@ import assert from "node:assert";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
+import { readSite } from "@/dev/server/readSite";
 import { createCatalog, findRecords, locatePage } from "@/src/data/catalog";
-import { contentManifestSchema, type Video, volumeContentSchema } from "@/src/data/contentSchemas";
+import type { Video } from "@/src/data/contentSchemas";
 import { parseCues } from "@/src/data/cues";
 
 import { PUBLISHED_DIRECTORY } from "./directories";
@@ -24,11 +25,7 @@ export function readCues(track: Video) {
 
 /** Returns the published catalog, and as `lesson` the records of the page that most tests use. */
 export function readCourse() {
-  const manifest = contentManifestSchema.parse(JSON.parse(readPublishedText("manifest.json")));
-  const volumes = manifest.volumes.map((volume) => {
-    const json = JSON.parse(readPublishedText(`volumes/${volume.id}/content.json`));
-    return { volume, content: volumeContentSchema.parse(json) };
-  });
+  const { manifest, volumes } = readSite(PUBLISHED_DIRECTORY);
   const catalog = createCatalog({ manifest, volumes });
 
   const location = locatePage(catalog, LESSON_PAGE_ID);

@@ -51,8 +51,9 @@ async function findPromptWord(app: AppDriver, game: RoundGame) {
 
 export async function missLettersWord(app: AppDriver, word: Word) {
   const wrongTile = app.getByRole("button", new RegExp(`^[^${word.lemma[0]}]$`)).first();
-  for (let tapIndex = 0; tapIndex < MAX_WRONG_TAP_COUNT; tapIndex += 1)
+  for (let tapIndex = 0; tapIndex < MAX_WRONG_TAP_COUNT; tapIndex += 1) {
     await pressControl(wrongTile);
+  }
 }
 
 export async function spellWord(app: AppDriver, word: Word) {

@@ -60,8 +60,9 @@ export function createQuizQuestions(module: ModuleSource, media: VolumeMedia): Q
     const { id, prompt, answer } = question;
     const promptAudioUrl = media.getFile("questionAudio", id).url;
     const commonFields = { id, moduleId: module.id, promptText: prompt, promptAudioUrl, answer };
-    if (question.type === "build")
+    if (question.type === "build") {
       return { ...commonFields, type: "build", tokens: question.tiles };
+    }
     const { options } = question;
     return { ...commonFields, type: "choice", options, correctIndex: options.indexOf(answer) };
   });

@@ -16,8 +16,9 @@ export function readPictureSvg(sourceDirectory: string, picture: string): string
 function readNotoSvg(name: string): string {
   const { icons, aliases, width, height } = notoIconSet;
   const body = icons[aliases?.[name]?.parent ?? name]?.body;
-  if (!body)
+  if (!body) {
     throw new CommandError([`unknown picture "noto:${name}": no Noto Emoji has that name`]);
+  }
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">${body}</svg>`;
 }
 

@@ -34,8 +34,9 @@ export function isVolumeDirectory(directory: string): boolean {
 
 function loadModules(directory: string, errorMessages: string[]): ModuleSource[] {
   const fileNames = collectErrors(() => listVisibleNames(directory), errorMessages);
-  if (fileNames?.length === 0)
+  if (fileNames?.length === 0) {
     errorMessages.push(`${directory}: expected at least one module file`);
+  }
 
   const modules: ModuleSource[] = [];
   for (const fileName of fileNames ?? []) {
