@@ -84,6 +84,12 @@ export class FakePlayer {
     this.emitStatus();
   }
 
+  /** For tests. Android buffers after each seek. */
+  startBuffering() {
+    this.status = "loading";
+    this.emitStatus();
+  }
+
   private assertNotReleased() {
     if (!fakePlayers.has(this)) throw new Error(`The player of ${this.uri} was already released`);
   }

@@ -12,6 +12,7 @@ import {
   setAppState,
 } from "@/dev/testing/userActions";
 import { SeekBar } from "@/src/components/player/SeekBar";
+import { VideoPlaceholder } from "@/src/components/player/VideoPlaceholder";
 
 const VIDEO = { name: "video", pageNumber: 4, tileLabel: /^Video, 1/, uriPattern: /video-1.*mp4/ };
 const LISTENING = {
@@ -104,6 +105,21 @@ test("a tile with several tracks opens their list", async () => {
   await pressControl("In der Pause, Track 2 · 0:30");
 
   expect((await findPlayingPlayer(/m4a$/)).uri).toContain("track-2");
+});
+
+test("a placeholder covers the video until it has loaded", async () => {
+  await openPlayer(VIDEO, { type: "stall", pathPattern: VIDEO.uriPattern });
+
+  expect(screen.UNSAFE_getByType(VideoPlaceholder).children).toHaveLength(1);
+});
+
+test("no placeholder covers a loaded video that buffers at its start", async () => {
+  const { player } = await startPlaying(VIDEO);
+  await pressControl("Back 5 seconds");
+
+  act(() => player.startBuffering());
+
+  expect(screen.UNSAFE_getByType(VideoPlaceholder).children).toHaveLength(0);
 });
 
 test("the subtitle follows the video's position", async () => {

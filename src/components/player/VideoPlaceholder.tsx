@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Artwork } from "@/src/components/ui/Artwork";
@@ -8,12 +8,12 @@ import { videoPalette } from "@/src/theme/colors";
 
 /** Covers the video's area until its first frame has loaded. */
 export function VideoPlaceholder({ playback }: { playback: Playback }): ReactNode {
-  const isVisible = useObservable(
-    playback.state,
-    ({ status, positionSec }) => status === "loading" && positionSec === 0,
-  );
+  const isLoading = useObservable(playback.state, ({ status }) => status === "loading");
+  // Android also reports "loading" after each seek.
+  const [hasLoaded, setHasLoaded] = useState(false);
+  if (!isLoading && !hasLoaded) setHasLoaded(true);
 
-  if (!isVisible) return null;
+  if (hasLoaded) return null;
   return (
     <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
       <Artwork name="readingMascot" size={120} />
