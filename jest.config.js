@@ -26,7 +26,10 @@ function createAppProject(platform, testDirectory) {
     moduleNameMapper: { ...moduleNameMapper, "^axios$": require.resolve("axios") },
     // The preset omits `engine`. With it, Babel applies the few transforms that a phone's bundle gets.
     transform: {
-      "\\.[jt]sx?$": ["babel-jest", { caller: { name: "metro", bundler: "jest", platform, engine: "hermes" } }],
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, engine: "hermes" } },
+      ],
     },
     transformIgnorePatterns: [
       packagePattern.replace("(?!(", `(?!(${ESM_ONLY_PACKAGES.join("|")}|`),

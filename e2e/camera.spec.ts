@@ -4,6 +4,7 @@ import path from "node:path";
 import { expect } from "@playwright/test";
 
 import { renderPageImage } from "@/dev/server/renderPageImage";
+import { getBookPath } from "@/scripts/sources/mediaPaths";
 import { formatWord } from "@/src/domain/words";
 
 import { createLaunchOptions } from "./support/browser";
@@ -25,7 +26,7 @@ test("a page image passes through the camera and Tesseract to that page's Words"
   app,
 }) => {
   const { volume, page, words } = app.lesson;
-  const pdfPath = path.join(SOURCE_DIRECTORY, volume.id, "book.pdf");
+  const pdfPath = getBookPath(path.join(SOURCE_DIRECTORY, volume.id));
   const image = await renderPageImage({ pdfPath, pageNumber: page.number, heightPx: 1440 });
   await writeFile(CAMERA_STREAM_PATH, image);
 

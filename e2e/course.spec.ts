@@ -4,6 +4,8 @@ import path from "node:path";
 import { expect, test } from "@playwright/test";
 import sumBy from "lodash/sumBy";
 
+import { getBookPath } from "@/scripts/sources/mediaPaths";
+
 import { publishContent } from "./support/builds";
 import { readCourse } from "./support/course";
 import { PUBLISHED_DIRECTORY, SOURCE_DIRECTORY } from "./support/directories";
@@ -20,7 +22,7 @@ test("the course builds with the README's totals and no warning", async () => {
 test("media and PDFs total at most 65 MB", () => {
   const totalBytes = sumBy(
     readCourse().manifest.volumes,
-    ({ id, sizeBytes }) => sizeBytes + statSync(path.join(SOURCE_DIRECTORY, id, "book.pdf")).size,
+    ({ id, sizeBytes }) => sizeBytes + statSync(getBookPath(path.join(SOURCE_DIRECTORY, id))).size,
   );
 
   expect(totalBytes).toBeLessThanOrEqual(65_000_000);

@@ -2,7 +2,7 @@ import assert from "node:assert";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import { readSite } from "@/dev/server/readSite";
+import { readSite } from "@/dev/readSite";
 import { createCatalog, findRecords, locatePage } from "@/src/data/catalog";
 import type { Video } from "@/src/data/contentSchemas";
 import { parseCues } from "@/src/data/cues";

@@ -39,7 +39,7 @@ describe("a volume's download", () => {
     expect(screen.getByText("Downloaded · 88 kB")).toBeOnTheScreen();
   });
 
-  test("loses its files on Delete", async () => {
+  test("is removed from the disk by Delete", async () => {
     const { disk } = await launchToSettings();
     await downloadVolume("A1.2");
 

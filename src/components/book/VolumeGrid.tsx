@@ -7,6 +7,7 @@ import { FittedText } from "@/src/components/ui/FittedText";
 import { FlatPressable } from "@/src/components/ui/FlatPressable";
 import { Grid } from "@/src/components/ui/Grid";
 import { IconBadge } from "@/src/components/ui/IconBadge";
+import { screenStyles } from "@/src/components/ui/screenStyles";
 import { Thumbnail } from "@/src/components/ui/Thumbnail";
 import type { CatalogVolume } from "@/src/data/catalog";
 import { useCatalog } from "@/src/hooks/useCatalog";
@@ -65,7 +66,7 @@ export function VolumeGrid({ onSelect }: Props): ReactNode {
   const { volumes } = useCatalog();
   const { isWide } = useLayout();
   return (
-    <Grid columnCount={isWide ? 4 : 2} style={styles.grid}>
+    <Grid columnCount={isWide ? 4 : 2} style={screenStyles.grow}>
       {volumes.map((volume) => (
         <VolumeTile key={volume.id} volume={volume} onSelect={onSelect} />
       ))}
@@ -74,7 +75,6 @@ export function VolumeGrid({ onSelect }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexGrow: 1 },
   tile: {
     flexGrow: 1,
     alignItems: "center",

@@ -10,6 +10,8 @@ import { RaisedPressable } from "@/src/components/ui/RaisedPressable";
 import { useLayout } from "@/src/hooks/useLayout";
 import { spacing } from "@/src/theme/metrics";
 
+const MAX_OPEN_KEY_FONT_SCALE = 1.3;
+
 type Props = {
   canSubmit: boolean;
   onDigit(digit: string): void;
@@ -51,7 +53,7 @@ export function DigitPad({ canSubmit, onDigit, onDelete, onSubmit }: Props): Rea
         <Button
           key="open"
           label={t("page.open")}
-          maxFontScale={1.3}
+          maxFontScale={MAX_OPEN_KEY_FONT_SCALE}
           disabled={!canSubmit}
           style={styles.key}
           onPress={onSubmit}
