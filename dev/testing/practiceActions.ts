@@ -23,6 +23,13 @@ export async function startGame(unitTitle, gameName) {
   await pressItem(gameName);
 }
 
+export async function startQuiz(modeName) {
+  await openGameGrid("Thema 1");
+  await pressControl(/^Quiz · /);
+  await pressControl(modeName, "radio");
+  await pressControl("Start");
+}
+
 export async function answerRound(optionName) {
   await pressControl(optionName);
   await pressControl("Continue");

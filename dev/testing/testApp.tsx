@@ -1,4 +1,4 @@
-import { render, screen } from "@testing-library/react-native";
+import { render, screen, waitFor } from "@testing-library/react-native";
 import { View } from "react-native";
 
 import { createFakeCamera, createFakeCameraState } from "@/dev/fakes/fakeCamera";
@@ -83,5 +83,18 @@ export async function installApp(course = createFixtureCourse()) {
 export async function launchApp(course = createFixtureCourse()) {
   const app = await installApp(course);
   await app.launch();
+  return app;
+}
+
+export function waitForManifestRequests({ requests }, requestCount) {
+  return waitFor(() =>
+    expect(requests.filter(({ path }) => path === "/manifest.json")).toHaveLength(requestCount),
+  );
+}
+
+/** Waits for the first download's manifest request and for that of the check on launch. */
+export async function launchAndFinishCheck() {
+  const app = await launchApp();
+  await waitForManifestRequests(app.server, 2);
   return app;
 }

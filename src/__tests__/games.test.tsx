@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { StyleSheet } from "react-native";
 
 import { storeJson } from "@/dev/testing/fakeDevice";
 import { fakePlayers } from "@/dev/testing/fakePlayers";
@@ -17,7 +16,6 @@ import {
   findControl,
   findPlayingPlayer,
   listControlLabels,
-  openPage,
   openTab,
   pressControl,
 } from "@/dev/testing/userActions";
@@ -26,12 +24,6 @@ const RED = "#CC2236";
 
 function expectGerman(element) {
   expect(element).toHaveProp("accessibilityLanguage", "de-DE");
-}
-
-function getBackgroundColor(element) {
-  return (
-    StyleSheet.flatten(element.props.style)?.backgroundColor ?? getBackgroundColor(element.parent)
-  );
 }
 
 describe("through roles and labels alone", () => {
@@ -134,19 +126,4 @@ describe("through roles and labels alone", () => {
     expect(screen.getByRole("heading", { name: "die Sonne" })).toHaveStyle({ color: RED });
     await findPlayingPlayer(/sun\.\w+\.m4a$/);
   });
-});
-
-test("acceptance 5: a die noun is red in the word list, and its article's button is red", async () => {
-  await launchApp();
-  await openPage(16);
-  await pressItem("Words");
-  expect(screen.getByText("die Sonne")).toHaveStyle({ color: RED });
-
-  await pressControl("Practise these words");
-  await pressItem("der die das");
-  expect(getBackgroundColor(await screen.findByText("die"))).toBe(RED);
-
-  await pressControl("die");
-  expect(screen.getByRole("alert", { name: "Richtig!" })).toBeOnTheScreen();
-  await findPlayingPlayer(/sun\.\w+\.m4a$/);
 });

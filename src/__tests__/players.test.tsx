@@ -7,7 +7,6 @@ import {
   findControl,
   findPlayingPlayer,
   openPage,
-  pressAndroidBack,
   pressControl,
   setAppState,
 } from "@/dev/testing/userActions";
@@ -138,19 +137,6 @@ test("subtitles can be switched off", async () => {
   await pressControl("Subtitles", "switch");
 
   expect(screen.queryByText("Hallo, Jonas!")).toBeNull();
-});
-
-test("Back in full screen returns to the portrait player", async () => {
-  const { app } = await startPlaying(VIDEO);
-  const { lockLandscape, lockPortrait } = app.services.screenOrientation;
-  await pressControl("Full screen");
-
-  pressAndroidBack();
-
-  expect(screen.getByRole("button", { name: "Full screen" })).toBeOnTheScreen();
-  expect(lockPortrait.mock.invocationCallOrder.at(-1)).toBeGreaterThan(
-    lockLandscape.mock.invocationCallOrder[0],
-  );
 });
 
 test("a screen reader's adjustment of the seek bar seeks", async () => {

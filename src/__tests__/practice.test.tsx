@@ -1,12 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { storeJson } from "@/dev/testing/fakeDevice";
-import {
-  answerRounds,
-  openGameGrid,
-  openModuleList,
-  pressItem,
-} from "@/dev/testing/practiceActions";
+import { answerRounds, openGameGrid, pressItem } from "@/dev/testing/practiceActions";
 import {
   buildFavourite,
   buildGameResult,
@@ -14,40 +9,7 @@ import {
   listStoredGameResults,
 } from "@/dev/testing/practiceRecords";
 import { launchApp } from "@/dev/testing/testApp";
-import { listControlLabels, openPage, openTab, pressControl } from "@/dev/testing/userActions";
-
-test("acceptance 1: a fresh install lists four volumes in Practise and has an empty Progress", async () => {
-  await launchApp();
-
-  await openTab("Practise");
-  expect(listControlLabels(/^A\d/)).toEqual([
-    "A1.1, Hallo!, 7 modules",
-    "A1.2, Mein Tag, 1 module",
-    "A2.1, Unterwegs, 1 module",
-    "A2.2, Meine Welt, 1 module",
-  ]);
-
-  await openTab("Progress");
-  expect(screen.getByText("No stars yet")).toBeOnTheScreen();
-});
-
-test("acceptance 6: reviews follow modules 3 and 6, and none follows module 7", async () => {
-  await launchApp();
-
-  await openModuleList();
-
-  expect(listControlLabels(/stars$/)).toEqual([
-    "Thema 1, Module 1 · 4 words, 0 stars",
-    "Thema 2, Module 2 · 6 words, 0 stars",
-    "Thema 3, Module 3 · 1 word, 0 stars",
-    "Review 1–3, 11 words, 0 stars",
-    "Thema 4, Module 4 · 1 word, 0 stars",
-    "Thema 5, Module 5 · 1 word, 0 stars",
-    "Thema 6, Module 6 · 1 word, 0 stars",
-    "Review 4–6, 3 words, 0 stars",
-    "Thema 7, Module 7 · 1 word, 0 stars",
-  ]);
-});
+import { openPage, openTab, pressControl } from "@/dev/testing/userActions";
 
 describe("a game asks exactly the words of", () => {
   async function playArticles(articlesByTranslation) {

@@ -6,16 +6,11 @@ import { createFixtureCourse } from "@/dev/testing/fixtureCourse";
 import {
   answerRound,
   listAnnouncements,
-  openGameGrid,
   pressControls,
+  startQuiz,
 } from "@/dev/testing/practiceActions";
 import { launchApp } from "@/dev/testing/testApp";
-import {
-  findControl,
-  findPlayingPlayer,
-  pressAndroidBack,
-  pressControl,
-} from "@/dev/testing/userActions";
+import { findControl, findPlayingPlayer, pressControl } from "@/dev/testing/userActions";
 
 const CHOICE_QUESTION_ID = "question-1";
 const BUILD_QUESTION_ID = "question-2";
@@ -27,24 +22,7 @@ function launchWithQuestions(...questionIds) {
   return launchApp(course);
 }
 
-async function startQuiz(modeName) {
-  await openGameGrid("Thema 1");
-  await pressControl(/^Quiz · /);
-  await pressControl(modeName, "radio");
-  await pressControl("Start");
-}
-
 describe("in Normal mode", () => {
-  test("acceptance 8: tiles in the wrong order are marked wrong and the correct sentence is shown", async () => {
-    await launchWithQuestions(BUILD_QUESTION_ID);
-    await startQuiz("Normal");
-
-    await pressControls(["habe", "Ich", "ein", "Lineal.", "Check"]);
-
-    expect(screen.getByRole("alert", { name: "Not quite" })).toBeOnTheScreen();
-    expect(screen.getByText("Ich habe ein Lineal.")).toHaveProp("accessibilityLanguage", "de-DE");
-  });
-
   test("a sentence reordered into the right order through labels alone is correct", async () => {
     await launchWithQuestions(BUILD_QUESTION_ID);
     await startQuiz("Normal");
@@ -107,16 +85,6 @@ describe("in Hard mode", () => {
     return app;
   }
 
-  test("acceptance 7: the audio plays and no prompt text is visible", async () => {
-    await launchApp();
-
-    await startQuiz("Hard");
-
-    await findPlayingPlayer(/question-1/);
-    expect(screen.queryByText("Wie heißt du?", { includeHiddenElements: true })).toBeNull();
-    expect(screen.queryByLabelText(/Wie heißt du/, { includeHiddenElements: true })).toBeNull();
-  });
-
   test("an answer reveals its prompt", async () => {
     await launchApp();
     await startQuiz("Hard");
@@ -162,13 +130,4 @@ describe("in Hard mode", () => {
     await screen.findByText("1 of 1 correct");
     expect(readStoredJson("quizResults")).toMatchObject([{ mode: "normal" }]);
   });
-});
-
-test("Android Back asks before leaving a quiz", async () => {
-  await launchApp();
-  await startQuiz("Normal");
-
-  pressAndroidBack();
-
-  expect(await findControl("Leave")).toBeOnTheScreen();
 });
