@@ -17,6 +17,7 @@ const CAMERA_STREAM_PATH = path.resolve("artifacts/camera.mjpeg");
 test.use({
   permissions: ["camera"],
   launchOptions: createLaunchOptions([
+    "--use-fake-ui-for-media-stream",
     "--use-fake-device-for-media-stream",
     `--use-file-for-fake-video-capture=${CAMERA_STREAM_PATH}`,
   ]),

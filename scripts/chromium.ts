@@ -2,7 +2,13 @@ import which from "which";
 
 import { CommandError } from "@/scripts/command/CommandError";
 
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+/** The headless shell comes first, because it starts no browser interface. */
+const CHROMIUM_COMMANDS = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 
 /** Returns `CHROMIUM_PATH` if it is set, otherwise the first Chromium executable on `PATH`. */
 export function findChromiumPath(): string {
