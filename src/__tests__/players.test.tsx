@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { fakePlayers } from "@/dev/testing/fakePlayers";
 import { trackUpdates } from "@/dev/testing/renderTracker";
 import { launchApp } from "@/dev/testing/testApp";
 import { stripHashes } from "@/dev/testing/testDownloads";
@@ -108,6 +109,17 @@ test("a tile with several tracks opens their list", async () => {
 
 test("a placeholder covers the video until it has loaded", async () => {
   await openPlayer(VIDEO, { type: "stall", pathPattern: VIDEO.uriPattern });
+
+  expect(screen.UNSAFE_getByType(VideoPlaceholder).children).toHaveLength(1);
+});
+
+test("a placeholder covers a video whose player was idle before it started loading", async () => {
+  await openPlayer(VIDEO, { type: "stall", pathPattern: VIDEO.uriPattern });
+  const [player] = fakePlayers;
+  player.status = "idle";
+  act(() => player.play());
+
+  act(() => player.startBuffering());
 
   expect(screen.UNSAFE_getByType(VideoPlaceholder).children).toHaveLength(1);
 });

@@ -9,11 +9,12 @@ import { videoPalette } from "@/src/theme/colors";
 /** Covers the video's area until its first frame has loaded. */
 export function VideoPlaceholder({ playback }: { playback: Playback }): ReactNode {
   const isLoading = useObservable(playback.state, ({ status }) => status === "loading");
-  // Android also reports "loading" after each seek.
-  const [hasLoaded, setHasLoaded] = useState(false);
-  if (!isLoading && !hasLoaded) setHasLoaded(true);
+  const isAtStart = useObservable(playback.state, ({ positionSec }) => positionSec === 0);
+  // Android also reports "loading" after a seek back to the start.
+  const [hasAdvanced, setHasAdvanced] = useState(false);
+  if (!isAtStart && !hasAdvanced) setHasAdvanced(true);
 
-  if (hasLoaded) return null;
+  if (!isLoading || hasAdvanced) return null;
   return (
     <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
       <Artwork name="readingMascot" size={120} />
